@@ -1,0 +1,12 @@
+/** An error whose message is written for the user and is shown as it is. */
+export class UserError extends Error {}
+
+const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|quota/i;
+
+/** The cause of any failure, as a sentence for the user. */
+export function explain(error: unknown): string {
+  if (error instanceof UserError) return error.message;
+  const detail = error instanceof Error ? error.message : String(error);
+  if (DISK_FULL.test(detail)) return 'The phone’s storage is full. Free some space and try again.';
+  return `Something went wrong: ${detail}`;
+}

@@ -1,0 +1,34 @@
+import type { Checkpoint } from '../common/checkpoint';
+import type { Subscribe } from '../common/emitter';
+import type { Card, CardText, Deck, DraftDeck } from './model';
+
+export type DeckWorkload = { deckId: string; due: number; unseen: number };
+
+/** The user's decks and cards. Every change is saved whole or not at all. */
+export interface Library {
+  decks(): Promise<Deck[]>;
+  workload(now: number): Promise<DeckWorkload[]>;
+  addDeck(draft: DraftDeck, checkpoint?: Checkpoint): Promise<Deck>;
+  renameDeck(deckId: string, name: string): Promise<void>;
+  setInSession(deckId: string, inSession: boolean): Promise<void>;
+  deleteDeck(deckId: string): Promise<void>;
+  /** A page of a deck in its order, narrowed to the cards that hold `search`. */
+  cards(deckId: string, page: { afterSeq: number; limit: number; search?: string }): Promise<Card[]>;
+  card(cardId: string): Promise<Card | null>;
+  addCard(deckId: string, text: CardText): Promise<void>;
+  editCard(cardId: string, text: CardText): Promise<void>;
+  deleteCard(cardId: string): Promise<void>;
+  /** Rewrites a language deck's cards by meaning. Progress, edited cards and deletions stay. */
+  reviseDeck(deckId: string, revised: DraftDeck): Promise<void>;
+  clearReviews(): Promise<void>;
+  onChange: Subscribe<void>;
+}
+
+/** Picture files, in one folder per deck. A path is relative: "deck id/name". */
+export interface PictureStore {
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** An address that an Image can show. */
+  uri(path: string): Promise<string>;
+  /** Removes the folder of every deck but these. */
+  keepOnly(deckIds: string[]): Promise<void>;
+}

@@ -1,0 +1,93 @@
+import type { InstalledApp } from '../breaks/ports';
+import type { Subscribe } from '../common/emitter';
+
+/** In dp, from the display's top left corner. */
+export type Frame = { x: number; y: number; width: number; height: number };
+
+/** The whole display in dp, and how much of each edge the system's bars and cutout take. */
+export type Screen = {
+  width: number;
+  height: number;
+  insets: { top: number; right: number; bottom: number; left: number };
+};
+
+export type WindowFact = {
+  type: 'application' | 'inputMethod' | 'system' | 'other';
+  /** Null when the window's root cannot be read. */
+  packageId: string | null;
+  focused: boolean;
+  pictureInPicture: boolean;
+  bounds: Frame;
+};
+
+export type ViewFact = { viewId: string; visible: boolean; bounds: Frame };
+
+/** What was found in a feed's window: views by id, and the bounds of visible editable fields. */
+export type Probe = { packageId: string; views: ViewFact[]; editableFields: Frame[] };
+
+export type Snapshot = {
+  overlayAllowed: boolean;
+  serviceEnabled: boolean;
+  serviceConnected: boolean;
+  displayOn: boolean;
+  locked: boolean;
+  inCall: boolean;
+  silenced: boolean;
+  screen: Screen;
+  /** Our own overlay windows are left out. */
+  windows: WindowFact[];
+  probe: Probe | null;
+};
+
+export type DeviceEvent =
+  | { type: 'snapshot'; snapshot: Snapshot }
+  | { type: 'tick' }
+  /** A finger came down, on one of our windows or outside them. */
+  | { type: 'touch'; uptimeMs: number; onOverlay: boolean }
+  /** Deltas are in dp. A value that the view does not report is null. */
+  | {
+      type: 'scroll';
+      uptimeMs: number;
+      packageId: string;
+      deltaX: number | null;
+      deltaY: number | null;
+      itemIndex: number | null;
+    }
+  /** The watchdog took every window away. */
+  | { type: 'windowsRemoved' };
+
+export type WatchOrders = {
+  /** Until this is true the service looks at nothing. */
+  consented: boolean;
+  /** Each watched package, with the view ids to probe in it. */
+  viewIdsByPackage: Record<string, string[]>;
+  ticking: boolean;
+};
+
+export type Surface = 'stage' | 'catcher' | 'cow';
+
+/** A window that is not shown stays mounted, with alpha 0, and takes no touch. */
+export type WindowPlacement = { frame: Frame; shown: boolean };
+
+export type WindowLayout = Record<Surface, WindowPlacement>;
+
+export type SettingsPage = 'overlay' | 'accessibility' | 'appInfo' | 'battery';
+
+/** The operating system, which reports raw facts and obeys: Kotlin on a phone, a simulation in the practice phone. */
+export interface Device {
+  apiLevel(): number;
+  uptimeMs(): number;
+  subscribe: Subscribe<DeviceEvent>;
+  /** Answered by a full snapshot. */
+  requestSnapshot(): void;
+  setOrders(orders: WatchOrders): void;
+  /** Null removes the windows. */
+  placeWindows(layout: WindowLayout | null): void;
+  /** Frames and timers run only while this is on, or while a finger is on one of our windows. */
+  keepDrawing(on: boolean): void;
+  moo(): void;
+  holdAudioFocus(on: boolean): void;
+  launchableApps(): Promise<InstalledApp[]>;
+  openSettings(page: SettingsPage): void;
+  openOwnApp(): void;
+}
