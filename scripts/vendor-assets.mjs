@@ -1,5 +1,6 @@
 // Copies the files that the PDF reader, OCR and the browser's model runtime load at run time into
 // frontend/public/vendor/, so that none of them calls a CDN. Does nothing while they are up to date.
+// Expo packs that folder into the APK, so --phone leaves out what only a browser uses.
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { createRequire } from 'node:module';
@@ -40,12 +41,13 @@ const assets = [
     to: 'tesseract/eng.traineddata',
     convert: gunzipSync,
   },
-  { from: '@wllama/wllama/esm/wasm/wllama.wasm', to: 'wllama/wllama.wasm' },
-];
+  { from: '@wllama/wllama/esm/wasm/wllama.wasm', to: 'wllama/wllama.wasm', browserOnly: true },
+].filter(({ browserOnly }) => !(browserOnly && process.argv.includes('--phone')));
 
 const stampFile = path.join(root, 'frontend/.cache/vendor-stamp');
 const stamp = createHash('sha256')
   .update(fs.readFileSync(script))
+  .update(assets.map(({ to }) => to).join())
   .update(fs.readFileSync(path.join(root, 'package-lock.json')))
   .digest('hex');
 const upToDate =
