@@ -20,6 +20,7 @@ export type WindowFact = {
   bounds: Frame;
 };
 
+/** `viewId` is the bare name, without `package:id/`. */
 export type ViewFact = { viewId: string; visible: boolean; bounds: Frame };
 
 /** What was found in a feed's window: views by id, and the bounds of visible editable fields. */
@@ -36,6 +37,7 @@ export type Snapshot = {
   screen: Screen;
   /** Our own overlay windows are left out. */
   windows: WindowFact[];
+  /** Null outside a watched feed, and while the stage shows or a finger is on one of our windows. */
   probe: Probe | null;
 };
 
@@ -61,6 +63,8 @@ export type WatchOrders = {
   consented: boolean;
   /** Each watched package, with the view ids to probe in it. */
   viewIdsByPackage: Record<string, string[]>;
+  /** The packages whose probe also looks for editable fields, which costs a walk of the window. */
+  editableFieldsIn: string[];
   ticking: boolean;
 };
 

@@ -1,0 +1,64 @@
+import type { ScreenKind, WatcherEvent } from '../breaks/ports';
+import type { Snapshot } from './device';
+import { feedOf } from './feeds';
+import { screenKindOf } from './screenKind';
+
+/** What a snapshot means. */
+export type Scene = {
+  app: string | null;
+  kind: ScreenKind;
+  keyboard: boolean;
+  usable: boolean;
+  overlay: boolean;
+  accessibility: boolean;
+};
+
+export function readScene(snapshot: Snapshot, consented: boolean, before: Scene | null): Scene {
+  const accessibility = consented && snapshot.serviceConnected;
+  const windows = accessibility ? snapshot.windows : [];
+  const appWindows = windows.filter((each) => each.type === 'application' && !each.pictureInPicture);
+  const isShadeOpen = windows.some((each) => each.type === 'system' && each.focused);
+  const usable = snapshot.displayOn && !snapshot.locked && !snapshot.inCall && !isShadeOpen;
+
+  // With no app focused, the last one is still on top if it shows, or if the shade hides it.
+  const appWindow =
+    appWindows.find((each) => each.focused) ?? appWindows.find((each) => each.packageId === before?.app);
+  const hiddenApp = isShadeOpen ? (before?.app ?? null) : null;
+  const app = appWindow ? appWindow.packageId : hiddenApp;
+
+  const { probe } = snapshot;
+  const feed = app === null ? undefined : feedOf(app);
+  const lastKind = before?.app === app ? before.kind : 'other';
+  const isProbed = feed && appWindow && probe?.packageId === app && !isShadeOpen;
+
+  return {
+    app,
+    kind: isProbed ? screenKindOf(feed, probe, appWindow.bounds) : lastKind,
+    keyboard: windows.some((each) => each.type === 'inputMethod'),
+    usable,
+    overlay: snapshot.overlayAllowed,
+    accessibility,
+  };
+}
+
+/**
+ * The events that lead from one scene to the next; all of them when there was none before.
+ * Those that hide the cow come first, so that no step on the way shows it by mistake.
+ */
+export function changesBetween(before: Scene | null, after: Scene): WatcherEvent[] {
+  const { app, kind, keyboard, usable, overlay, accessibility } = after;
+  const hiding: WatcherEvent[] = [];
+  const showing: WatcherEvent[] = [];
+  if (before?.overlay !== overlay || before.accessibility !== accessibility) {
+    (overlay && accessibility ? showing : hiding).push({ type: 'permissions', overlay, accessibility });
+  }
+  if (before?.usable !== usable) (usable ? showing : hiding).push({ type: 'display', usable });
+  if (before?.keyboard !== keyboard) (keyboard ? hiding : showing).push({ type: 'keyboard', up: keyboard });
+
+  const place: WatcherEvent[] = [];
+  if (before?.app !== app) place.push({ type: 'appChanged', packageId: app });
+  const knownKind = before?.app === app ? before.kind : 'other';
+  if (!before || kind !== knownKind) place.push({ type: 'screenKind', kind });
+
+  return [...hiding, ...place, ...showing];
+}

@@ -1,0 +1,149 @@
+import type { ForegroundWatcher, WatcherEvent } from '../breaks/ports';
+import { createObservable, type Observable } from '../common/observable';
+import type { Device, DeviceEvent, Snapshot } from './device';
+import { feedOf, isFeed, viewIdsOf } from './feeds';
+import { createRecognition } from './recognition';
+import { changesBetween, readScene, type Scene } from './scene';
+import { createSwipeDetector } from './swipes';
+
+export type Health = {
+  /** False until the first snapshot. */
+  known: boolean;
+  overlayAllowed: boolean;
+  service: 'off' | 'notConnected' | 'connected';
+  /** Package ids of watched feeds used for long with no video screen ever recognised. */
+  unrecognisedFeeds: string[];
+};
+
+export type Watcher = ForegroundWatcher & { health: Observable<Health> };
+
+type Listener = (event: WatcherEvent) => void;
+
+function serviceStatus({ serviceEnabled, serviceConnected }: Snapshot): Health['service'] {
+  if (serviceConnected) return 'connected';
+  return serviceEnabled ? 'notConnected' : 'off';
+}
+
+function isSame(first: unknown, second: unknown): boolean {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+function windowOwners(snapshot: Snapshot | null): (string | null)[] {
+  return (snapshot?.windows ?? [])
+    .filter((each) => each.type === 'application')
+    .map((each) => each.packageId);
+}
+
+/** Turns the device's raw facts into what the break loop needs to know. */
+export function createWatcher(device: Device, isConsented: Observable<boolean>): Watcher {
+  const health = createObservable<Health>({
+    known: false,
+    overlayAllowed: false,
+    service: 'off',
+    unrecognisedFeeds: [],
+  });
+  const swipes = createSwipeDetector();
+  const recognition = createRecognition();
+  /** Each listener, with the scene that it was last told. */
+  const listeners = new Map<Listener, Scene | null>();
+  const outbox: [Listener, WatcherEvent][] = [];
+  let isDelivering = false;
+  let snapshot: Snapshot | null = null;
+  let scene: Scene | null = null;
+  let watched: string[] = [];
+  let ticking = false;
+
+  /** A listener's orders may bring a new snapshot at once; its events wait their turn. */
+  function deliver(): void {
+    if (isDelivering) return;
+    isDelivering = true;
+    try {
+      for (let next = outbox.shift(); next; next = outbox.shift()) {
+        const [listener, event] = next;
+        if (listeners.has(listener)) listener(event);
+      }
+    } finally {
+      isDelivering = false;
+    }
+  }
+
+  function announce(event: WatcherEvent): void {
+    for (const listener of listeners.keys()) outbox.push([listener, event]);
+    deliver();
+  }
+
+  function interpret(latest: Snapshot): void {
+    const next = readScene(latest, isConsented.get(), scene);
+    if (!isSame([next, windowOwners(latest)], [scene, windowOwners(snapshot)])) swipes.cancel();
+    snapshot = latest;
+    scene = next;
+    recognition.note(next, watched, device.uptimeMs());
+
+    for (const [listener, told] of listeners) {
+      for (const event of changesBetween(told, next)) outbox.push([listener, event]);
+      listeners.set(listener, next);
+    }
+    const status: Health = {
+      known: true,
+      overlayAllowed: latest.overlayAllowed,
+      service: serviceStatus(latest),
+      unrecognisedFeeds: recognition.unrecognised(watched),
+    };
+    if (!isSame(status, health.get())) health.set(status);
+    deliver();
+  }
+
+  function isSwipeable(app: string): boolean {
+    if (scene?.app !== app || !watched.includes(app)) return false;
+    return scene.usable && !scene.keyboard && (scene.kind === 'video' || !isFeed(app));
+  }
+
+  function hear(event: DeviceEvent): void {
+    if (event.type === 'snapshot') interpret(event.snapshot);
+    else if (event.type === 'tick') announce(event);
+    else if (event.type === 'touch') swipes.touch(event);
+    else if (event.type === 'scroll' && snapshot && isSwipeable(event.packageId)) {
+      if (swipes.scroll(event, snapshot.screen.height)) announce({ type: 'videoSwipe' });
+    }
+  }
+
+  function sendOrders(): void {
+    const consented = isConsented.get();
+    const apps = consented ? watched : [];
+    device.setOrders({
+      consented,
+      viewIdsByPackage: Object.fromEntries(apps.map((app) => [app, viewIdsOf(app)])),
+      editableFieldsIn: apps.filter((app) => feedOf(app)?.commentFieldZone),
+      ticking: consented && ticking,
+    });
+  }
+
+  /** What is looked at has changed, so the last snapshot no longer tells the whole story. */
+  function lookAgain(): void {
+    sendOrders();
+    device.requestSnapshot();
+  }
+
+  device.subscribe(hear);
+  isConsented.subscribe(lookAgain);
+  lookAgain();
+
+  return {
+    health,
+    subscribe: (listener) => {
+      listeners.set(listener, null);
+      device.requestSnapshot();
+      return () => void listeners.delete(listener);
+    },
+    watch: (packageIds) => {
+      if (isSame(packageIds, watched)) return;
+      watched = packageIds;
+      lookAgain();
+    },
+    setTicking: (isOn) => {
+      if (isOn === ticking) return;
+      ticking = isOn;
+      sendOrders();
+    },
+  };
+}
