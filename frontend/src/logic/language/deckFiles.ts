@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+const text = z.string().min(1);
+
+/** Id, part of speech, and a few words that fix the sense. */
+const levelSchema = z.array(z.tuple([text, z.enum(['noun', 'verb', 'adjective']), text]));
+
+const meaningsSchema = z.object({
+  /** Raised whenever any deck file changes, so that installed decks can follow. */
+  version: z.number().int().positive(),
+  levels: z.object({ A1: levelSchema, A2: levelSchema, B1: levelSchema, B2: levelSchema }),
+  /** Ids of words that appear in sentences but have no card. */
+  helpers: z.array(text),
+  /** Ids of grammar notes. */
+  notes: z.array(text),
+});
+
+const languageSchema = z.object({
+  /** By id: headword, sentence, and a fuller gloss where the headword alone is ambiguous as a meaning. */
+  cards: z.record(z.string(), z.tuple([text, text, text.optional()])),
+  /** By id: the text of each helper and note. */
+  glosses: z.record(z.string(), text),
+});
+
+/** `decks/meanings.json`, shared by all languages. */
+export type Meanings = z.infer<typeof meaningsSchema>;
+
+/** `decks/<language>.json`, which serves both for learning that language and for learning from it. */
+export type LanguageFile = z.infer<typeof languageSchema>;
+
+function validate<T>(schema: z.ZodType<T>, json: unknown, name: string): T {
+  const result = schema.safeParse(json);
+  if (!result.success) throw new Error(`${name}.json is damaged: ${z.prettifyError(result.error)}`);
+  return result.data;
+}
+
+export function parseMeanings(json: unknown): Meanings {
+  return validate(meaningsSchema, json, 'meanings');
+}
+
+export function parseLanguageFile(json: unknown, language: string): LanguageFile {
+  return validate(languageSchema, json, language);
+}
