@@ -36,8 +36,7 @@ async function main(): Promise<void> {
     case 'serve':
       return serve(command.host, command.port, command.folders);
     case 'get-model':
-      console.log(`Downloading ${command.from}`);
-      return console.log(`Saved ${await getModel(command.from, command.folder)}`);
+      return getModel(command.from, command.folder);
   }
 }
 

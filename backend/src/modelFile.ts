@@ -4,7 +4,8 @@ import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 export const MODEL_FILE = 'LFM2.5-350M-Q4_K_M.gguf';
-export const MODEL_SOURCE = `https://huggingface.co/LiquidAI/LFM2.5-350M-GGUF/resolve/main/${MODEL_FILE}`;
+export const LICENCE_FILE = 'LICENSE';
+export const MODEL_SOURCE = 'https://huggingface.co/LiquidAI/LFM2.5-350M-GGUF/resolve/main';
 
 /** MD5 is the one digest that the phone computes natively. It finds damage; HTTPS vouches for the sender. */
 export type ModelInfo = { bytes: number; md5: string };

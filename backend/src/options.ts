@@ -11,7 +11,7 @@ export const HELP = `Usage: swipe-study [options]            serve the web app, 
   --app DIR     the built web app (default: web, beside this program)
   --decks DIR   the language decks (default: decks, beside this program)
   --models DIR  the model's folder (default: ./models)
-  --from URL    where get-model downloads from (default: Liquid AI's repository on Hugging Face)
+  --from URL    the folder that get-model downloads from (default: Liquid AI's, on Hugging Face)
   --help        show this text`;
 
 export type Folders = { app: string; decks: string; models: string };

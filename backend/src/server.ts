@@ -1,6 +1,6 @@
 import express, { type ErrorRequestHandler, type Express } from 'express';
 
-import { createModelDescriber, MODEL_FILE } from './modelFile';
+import { createModelDescriber, LICENCE_FILE, MODEL_FILE } from './modelFile';
 import type { Folders } from './options';
 
 const HEADERS = {
@@ -32,6 +32,12 @@ export function createServer(folders: Folders): Express {
     .get('/model/model.gguf', (_request, response) => {
       // The app keeps its own copy, so a browser's cache need not keep a second.
       response.set('Cache-Control', 'no-store').sendFile(MODEL_FILE, { root: folders.models });
+    })
+    .get('/model/LICENSE.txt', (_request, response) => {
+      response.sendFile(LICENCE_FILE, {
+        root: folders.models,
+        headers: { 'Content-Type': 'text/plain; charset=utf-8' },
+      });
     })
     .use('/decks', (request, response, next) =>
       request.path.endsWith('.json') ? deckFiles(request, response, next) : next(),

@@ -64,6 +64,7 @@ export function connectTo(address: string | undefined, timeLimitMs = TIME_LIMIT_
     fetchDeckFile: (path) =>
       fetchJson(`${base}/decks/${path.split('/').map(encodeURIComponent).join('/')}`, timeLimitMs),
     modelUrl: `${base}/model/model.gguf`,
+    licenceUrl: `${base}/model/LICENSE.txt`,
     fetchModelInfo: (signal) => fetchJson(`${base}/model/info.json`, timeLimitMs, signal).then(asModelInfo),
   };
 }

@@ -1,0 +1,23 @@
+/** Kana, Han and Hangul, where one character says about as much as two letters. */
+export const DENSE_SCRIPT = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/g;
+
+export const weightOf = (text: string): number => text.length + (text.match(DENSE_SCRIPT)?.length ?? 0);
+
+export const tidy = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+
+/** Each piece keeps its closing mark and the space after it. */
+export const sentencesOf = (text: string): string[] =>
+  text
+    .replace(/[.!?؟]\s+|[。！？]/g, '$&\0')
+    .split('\0')
+    .filter(Boolean);
+
+/** Letters and digits only, without case or accents. */
+export const folded = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f\u064b-\u065f]/g, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
