@@ -13,7 +13,7 @@ export type Screen = {
 
 export type WindowFact = {
   type: 'application' | 'inputMethod' | 'system' | 'other';
-  /** Null when the window's root cannot be read. */
+  /** Null unless this is an application's window whose root can be read. */
   packageId: string | null;
   focused: boolean;
   pictureInPicture: boolean;
@@ -35,7 +35,7 @@ export type Snapshot = {
   inCall: boolean;
   silenced: boolean;
   screen: Screen;
-  /** Our own overlay windows are left out. */
+  /** System windows are listed only when focused, which leaves ours out. Empty while nothing is watched. */
   windows: WindowFact[];
   /** Null outside a watched feed, and while the stage shows or a finger is on one of our windows. */
   probe: Probe | null;
