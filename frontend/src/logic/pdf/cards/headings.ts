@@ -1,0 +1,36 @@
+import { type BodyStyle, isAllBold } from '../layout/paragraphs';
+import type { Block, Paragraph } from '../page';
+import { endsSentence, endsWithColon, isQuestion, startsLowerCase, wordCount } from '../text';
+import { canBeFront, entryIn } from './terms';
+import { ASIDE, CAPTION, HOUSEKEEPING } from './vocabulary';
+
+/** How prominent a heading is, or null for other text. A heading ends the sections of all lesser ones. */
+export function headingRank(
+  paragraph: Paragraph,
+  previous: Block | undefined,
+  next: Block | undefined,
+  body: BodyStyle,
+): number | null {
+  const { text, size, marker, lineCount, face } = paragraph;
+  const words = wordCount(text);
+  if (!canBeFront(text) || lineCount > 3 || words > 18 || face === 'math') return null;
+  if (CAPTION.test(text) || /[,;]$/.test(text)) return null;
+
+  const isStatement = endsSentence(text) && !isQuestion(text) && words > 4;
+  const isBold = isAllBold(paragraph) && !body.bold;
+  if (size > body.size * 1.12 && !isStatement && (marker !== '•' || isBold)) return size + Number(isBold) / 2;
+  if (size < body.size * 0.92 || isStatement || ASIDE.test(text)) return null;
+  if (isBold) return size + 0.5;
+  if (HOUSEKEEPING.test(text) && marker === null) return size;
+
+  // Fonts can have meaningless names, and a scan has none: a short line that stands alone will do.
+  const standsAlone = previous?.type !== 'paragraph' || endsSentence(previous.text) || previous.size > size;
+  const opensText = next?.type === 'paragraph' && !startsLowerCase(next.text) && next.size <= size * 1.02;
+  const isPhrase = lineCount === 1 && !endsSentence(text) && !startsLowerCase(text) && face === 'prose';
+  if (!opensText || !isPhrase || marker === '•' || entryIn(paragraph)) return null;
+  const hasOwnFont = paragraph.font !== next.font && next.font === body.font;
+  const isFollowedByMore =
+    wordCount(next.text) >= Math.max(words + 3, 5) || (next.marker !== null && !marker);
+  const isShort = words <= (hasOwnFont ? 12 : endsWithColon(text) ? 3 : 6);
+  return isShort && isFollowedByMore && (standsAlone || hasOwnFont) ? size : null;
+}

@@ -1,0 +1,38 @@
+import type { Layout } from '../layout/blocks';
+import { MAX_CARDS } from '../limits';
+import { share } from '../statistics';
+import { fingerprint } from '../text';
+import { cardsOf } from './backs';
+import { proseTopics } from './proseTopics';
+import { slideTopics } from './slideTopics';
+import type { PdfCard } from './topic';
+
+/** `found` counts the cards before the cap. */
+export type MadeCards = { cards: PdfCard[]; found: number };
+
+/** Drops repeats, and numbers the cards that share a front so that each asks for one thing. */
+function distinct(cards: PdfCard[]): PdfCard[] {
+  const backsByFront = new Map<string, Set<string>>();
+  const passages = new Set<string>();
+  return cards.flatMap((card) => {
+    const [front, back] = [fingerprint(card.front), fingerprint(card.back)];
+    const backs = backsByFront.get(front) ?? new Set();
+    if (front === back || backs.has(back) || passages.has(back)) return [];
+    backsByFront.set(front, backs.add(back));
+    // Two terms may share a short meaning, but a whole passage again is a repeat.
+    if (back.length > 100) passages.add(back);
+    return [backs.size > 1 ? { ...card, front: `${card.front} (${backs.size})` } : card];
+  });
+}
+
+export function makeCards({ pages, body }: Layout): MadeCards {
+  const topics =
+    share(pages, (page) => page.isSlide) > 0.5
+      ? slideTopics(pages)
+      : proseTopics(
+          pages.flatMap((page) => page.blocks),
+          body,
+        );
+  const cards = distinct(topics.flatMap(cardsOf));
+  return { cards: cards.slice(0, MAX_CARDS), found: cards.length };
+}

@@ -1,0 +1,67 @@
+import type { Table, TableRow } from '../page';
+import { share } from '../statistics';
+import { fingerprint, letterCount } from '../text';
+import { canBeFront } from './terms';
+import { qualified, type Topic, topicOf } from './topic';
+import { COLUMN_HEADER } from './vocabulary';
+
+const isNumeric = (cell: string): boolean => /\d/.test(cell) && letterCount(cell) <= 1;
+const keyOf = (row: TableRow): string => fingerprint(row.cells.join('|'));
+
+function headerOf([first, ...rest]: TableRow[]): TableRow | null {
+  if (!first || rest.length === 0) return null;
+  const namesNumbers = first.cells.some(
+    (cell, column) => letterCount(cell) > 1 && share(rest, (row) => isNumeric(row.cells[column] ?? '')) > 0.8,
+  );
+  const standsOut = first.bold && share(rest, (row) => row.bold) < 0.5;
+  const isNamed = share(first.cells, (cell) => COLUMN_HEADER.test(cell)) >= 0.5;
+  return standsOut || isNamed || namesNumbers || first.cells[0] === '' ? first : null;
+}
+
+/** A first column that only counts the rows. */
+const isCounter = (rows: TableRow[]): boolean =>
+  rows[0]!.cells.length > 2 && share(rows, (row) => /^\d{1,3}\.?$/.test(row.cells[0]!)) > 0.6;
+
+/** Two lists printed side by side repeat their header. */
+function unfolded(rows: TableRow[]): TableRow[] {
+  const { cells } = rows[0]!;
+  const half = cells.length / 2;
+  if (half < 2 || cells.slice(0, half).join() !== cells.slice(half).join()) return rows;
+  return [0, half].flatMap((from) =>
+    rows.map((row) => ({ ...row, cells: row.cells.slice(from, from + half) })),
+  );
+}
+
+/** Makes a topic of each row. Remembers the last header, for a table that goes on over a page break. */
+export function createTableReader(): (table: Table, context?: string) => Topic[] {
+  let last: { header: TableRow | null; page: number } = { header: null, page: 0 };
+
+  return ({ page, rows: printed }, context) => {
+    const counted = unfolded(printed);
+    const rows = isCounter(counted) ? counted.map((row) => ({ ...row, cells: row.cells.slice(1) })) : counted;
+    const goesOn = last.page === page - 1 && last.header?.cells.length === rows[0]!.cells.length;
+    const header = headerOf(rows) ?? (goesOn ? last.header : null);
+    last = { header, page };
+
+    const entries = rows.filter((row) => !header || keyOf(row) !== keyOf(header));
+    const values = entries.flatMap((row) => row.cells.slice(1));
+    // A grid of measurements is for looking up, and a list of page numbers is a table of contents.
+    if (share(values, isNumeric) > 0.6 && (!header || header.cells.length > 3)) return [];
+
+    return entries.flatMap(({ cells: [first = '', ...others], picture }) => {
+      const front = first.replace(/\s*[:：–—-]$/u, '').replace(/\n/g, ' ');
+      if (!canBeFront(front) && !(/^\d{3,4}$/.test(front) && !others.every(isNumeric))) return [];
+      const lines = others.flatMap((cell, index) => {
+        const name = header?.cells[index + 1];
+        const needsName =
+          name && (others.length > 1 || isNumeric(cell)) && !(index === 0 && COLUMN_HEADER.test(name));
+        const text = cell.replace(/^[:：–—=-] /u, '');
+        return text === '' ? [] : [needsName ? `${name}: ${text}` : text];
+      });
+      const topic = topicOf(qualified(context, front), page);
+      topic.points = lines.map((text) => ({ text, marker: null, depth: 0, page }));
+      if (picture) topic.illustrations.push({ type: 'illustration', page, kind: 'picture', region: picture });
+      return [topic];
+    });
+  };
+}

@@ -1,0 +1,53 @@
+import type { Paragraph } from '../page';
+import { isQuestion, letterCount, sentencesOf, startsLowerCase, wordCount } from '../text';
+import { CLAUSE_WORD, DEFINING_SENTENCE } from './vocabulary';
+
+export type Entry = { term: string; definition: string };
+
+const SEPARATED = /^(.{1,70}?)(?: ?: | ?：| [-–—―] |[–—](?=\p{L})| ?[–—―] | = )\s*(\S.*)$/u;
+const SEPARATOR_AT_EDGE = /^[\s:：.–—―=-]+|[\s:：.–—―=-]+$/gu;
+
+const isBalanced = (text: string): boolean => text.split(/[([（]/).length === text.split(/[)\]）]/).length;
+
+export function canBeFront(text: string): boolean {
+  const hasWord =
+    /\p{L}{2}|\p{Lo}|^\p{Lu}$/u.test(text) && letterCount(text) >= text.replace(/\s/g, '').length * 0.4;
+  return hasWord && text.length <= (isQuestion(text) ? 220 : 130) && !/^(page|slide) \d+/i.test(text);
+}
+
+const isTerm = (text: string, mostWords: number): boolean =>
+  (canBeFront(text) || /^\d{3,4}$/.test(text)) &&
+  wordCount(text.replace(/\(.*\)/, '')) <= mostWords &&
+  isBalanced(text) &&
+  !/[;=。]|\p{L}{4}\. /u.test(text);
+
+/** "Term: definition", "Term – definition", or a bold term that the definition follows. */
+export function entryIn({ text, lead, face }: Paragraph): Entry | null {
+  if (face !== 'prose') return null;
+  const boldTerm = lead === text ? '' : lead.replace(SEPARATOR_AT_EDGE, '');
+  const [, term = '', definition = ''] = SEPARATED.exec(text) ?? [];
+  if (boldTerm !== '' && term.startsWith(boldTerm) && wordCount(term) <= wordCount(boldTerm) + 2) {
+    return isTerm(term, 8) ? { term, definition } : null;
+  }
+  if (boldTerm !== '' && text.startsWith(boldTerm) && isTerm(boldTerm, 6) && !CLAUSE_WORD.test(boldTerm)) {
+    const rest = text.slice(boldTerm.length);
+    if (/^[.:]? [\p{Lu}\p{Lo}]/u.test(rest))
+      return { term: boldTerm, definition: rest.replace(/^[.:]? /, '') };
+    if (/^(?: \([^()]*\))? (?:is|are|refers?|means) /.test(rest)) return { term: boldTerm, definition: text };
+  }
+  const isPlainTerm = isTerm(term, 4) && !CLAUSE_WORD.test(term) && !/[,?]/.test(term.replace(/\(.*\)/, ''));
+  return isPlainTerm && letterCount(definition) > 0 ? { term, definition } : null;
+}
+
+/** The sentences of running text that say what something is. */
+export function definitionsIn(text: string): Entry[] {
+  return sentencesOf(text).flatMap((sentence) => {
+    const term = DEFINING_SENTENCE.exec(sentence)?.slice(1).find(Boolean);
+    const defines = term && !startsLowerCase(sentence) && wordCount(sentence) >= wordCount(term) + 6;
+    if (!defines || !isTerm(term, 4) || CLAUSE_WORD.test(term) || VAGUE_SUBJECT.test(term)) return [];
+    return [{ term: term[0]!.toUpperCase() + term.slice(1), definition: sentence }];
+  });
+}
+
+const VAGUE_SUBJECT =
+  /^(?:in|for|as|at|on|one|some|other|first|second|third|last|next|final|former|latter|below|above|result|problem|reason|answer|goal|idea|figure|table)\b/i;

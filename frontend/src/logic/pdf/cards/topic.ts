@@ -1,0 +1,47 @@
+import type { Illustration, Paragraph, Region } from '../page';
+
+/** A line of a card's back. `depth` counts list levels, and 0 is running text. */
+export type Point = { text: string; marker: string | null; depth: number; page: number };
+
+/** A front and all that the document says under it, before that is cut to the size of a card. */
+export type Topic = {
+  front: string;
+  page: number;
+  points: Point[];
+  illustrations: Illustration[];
+  /** How many cards the points may fill. */
+  mostCards: number;
+};
+
+export type PdfCard = { front: string; back: string; page: number; picture?: Region };
+
+export const pointOf = (paragraph: Paragraph, depth = paragraph.marker ? 1 : 0): Point => ({
+  text: paragraph.text,
+  marker: paragraph.marker,
+  depth,
+  page: paragraph.page,
+});
+
+export const topicOf = (front: string, page: number, text = '', mostCards = 1): Topic => ({
+  front,
+  page,
+  points: text === '' ? [] : [{ text, marker: null, depth: 0, page }],
+  illustrations: [],
+  mostCards,
+});
+
+const SECTION_NUMBER = /^(?:\d{1,2}(?:\.\d{1,2})*\.?|[IVX]{1,4}\.)\s+(?=[\p{Lu}\p{Lo}])/u;
+const CONTINUED =
+  /[\s,–—-]*(?:\((?:cont[^()]{0,8}|\d{1,2}(?:\s?(?:\/|of)\s?\d{1,2})?|[IVX]{1,4})\)|\bcont(?:inued|['’]?d\.?|\.))$/i;
+
+/** A heading without its section number, its "(cont.)" or a closing colon. */
+export const bareHeading = (text: string): string =>
+  text
+    .replace(SECTION_NUMBER, '')
+    .replace(CONTINUED, '')
+    .replace(/\s*[:：]$/u, '');
+
+export const qualified = (context: string | undefined, label: string): string =>
+  !context || label.toLowerCase().includes(context.toLowerCase())
+    ? label
+    : `${context}${/[?:]/.test(context) ? ' –' : ':'} ${label}`;

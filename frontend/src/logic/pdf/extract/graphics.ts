@@ -1,0 +1,120 @@
+import type { PageViewport } from 'pdfjs-dist';
+import type { PDFOperatorList } from 'pdfjs-dist/types/src/display/api';
+import { absorb, areaOf, type Box, heightOf, intersection, union, widthOf } from '../geometry';
+import type { Figure, Graphics } from '../page';
+import type { PdfPlatform } from './ports';
+
+type PdfJs = PdfPlatform['pdfjs'];
+type Path = Box & { slanted: boolean };
+type Sketch = Box & { paths: number; slanted: number };
+type State = { matrix: number[]; clip: Box };
+
+/** Bounds the work on a page of very many shapes, such as a map. */
+const MAX_SHAPES = 300;
+
+function boxAround(points: number[], [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0]: number[]): Box {
+  const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (let i = 0; i < points.length; i += 2) {
+    const x = a * points[i]! + c * points[i + 1]! + e;
+    const y = b * points[i]! + d * points[i + 1]! + f;
+    Object.assign(box, union(box, { left: x, right: x, top: y, bottom: y }));
+  }
+  return box;
+}
+
+function pathOf(steps: number[], numbers: number[], matrix: number[], { OPS }: PdfJs): Path {
+  const points: number[] = [];
+  let slanted = false;
+  let at = 0;
+  const take = (count: number): number[] => numbers.slice(at, (at += count));
+  for (const step of steps) {
+    if (step === OPS.rectangle) {
+      const [x = 0, y = 0, width = 0, height = 0] = take(4);
+      points.push(x, y, x + width, y + height);
+    } else if (step === OPS.moveTo || step === OPS.lineTo) {
+      const [x = 0, y = 0] = take(2);
+      slanted ||= step === OPS.lineTo && x !== points.at(-2) && y !== points.at(-1);
+      points.push(x, y);
+    } else if (step !== OPS.closePath) {
+      points.push(...take(step === OPS.curveTo ? 6 : 4));
+      slanted = true;
+    }
+  }
+  return { ...boxAround(points, matrix), slanted };
+}
+
+/** Follows the drawing operators to find where each picture and each painted path lands. */
+function trace(
+  { fnArray, argsArray }: PDFOperatorList,
+  start: State,
+  pdfjs: PdfJs,
+  found: { picture(box: Box, identity: string): void; path(path: Path): void },
+): void {
+  const { OPS, Util } = pdfjs;
+  const paints = [OPS.stroke, OPS.closeStroke, OPS.fill, OPS.eoFill, OPS.fillStroke, OPS.eoFillStroke];
+  paints.push(OPS.closeFillStroke, OPS.closeEOFillStroke);
+  const pictures = [OPS.paintImageXObject, OPS.paintInlineImageXObject, OPS.paintImageMaskXObject];
+  const saved: State[] = [];
+  let state = start;
+  let path: Path | null = null;
+  fnArray.forEach((operator, index) => {
+    const args = argsArray[index];
+    if (operator === OPS.save || operator === OPS.paintFormXObjectBegin) saved.push(state);
+    if (operator === OPS.restore || operator === OPS.paintFormXObjectEnd) state = saved.pop() ?? state;
+    else if (operator === OPS.transform) state = { ...state, matrix: Util.transform(state.matrix, args) };
+    else if (operator === OPS.paintFormXObjectBegin && args[0]) {
+      state = { ...state, matrix: Util.transform(state.matrix, args[0]) };
+    } else if (operator === OPS.constructPath) path = pathOf(args[0], args[1], state.matrix, pdfjs);
+    else if (path && (operator === OPS.clip || operator === OPS.eoClip)) {
+      state = { ...state, clip: intersection(state.clip, path) };
+    } else if (path && paints.includes(operator)) found.path({ ...path, ...intersection(path, state.clip) });
+    else if (pictures.includes(operator)) {
+      const box = intersection(boxAround([0, 0, 1, 0, 0, 1, 1, 1], state.matrix), state.clip);
+      // pdf.js gives a picture one name across pages only from its second page on.
+      found.picture(box, typeof args[0] === 'string' ? args[0] : '');
+    }
+  });
+}
+
+const mergeSketches = (a: Sketch, b: Sketch): Sketch => ({
+  ...union(a, b),
+  paths: a.paths + b.paths,
+  slanted: a.slanted + b.slanted,
+});
+
+export function readGraphics(operators: PDFOperatorList, viewport: PageViewport, pdfjs: PdfJs): Graphics {
+  const page = { left: 0, top: 0, right: viewport.width, bottom: viewport.height };
+  const graphics: Graphics = { figures: [], rules: [], dots: [] };
+  let sketches: Sketch[] = [];
+  const keep = <Shape>(list: Shape[], shape: Shape): void =>
+    void (list.length < MAX_SHAPES && list.push(shape));
+  const isVisible = (box: Box): boolean => widthOf(box) >= 0 && heightOf(box) >= 0;
+  const isDot = (box: Box): boolean =>
+    Math.min(widthOf(box), heightOf(box)) > 1.5 &&
+    Math.max(widthOf(box), heightOf(box)) < viewport.width / 30;
+
+  trace(operators, { matrix: viewport.transform, clip: page }, pdfjs, {
+    picture(box, identity) {
+      if (isDot(box)) keep(graphics.dots, box);
+      else if (isVisible(box)) keep<Figure>(graphics.figures, { ...box, kind: 'picture', identity });
+    },
+    path({ slanted, ...box }) {
+      if (!isVisible(box)) return;
+      if (isDot(box)) keep(graphics.dots, box);
+      else if (!slanted && widthOf(box) > 20) {
+        keep(graphics.rules, { ...box, top: box.bottom });
+      }
+      const isBackdrop = areaOf(box) > areaOf(page) / 4 || widthOf(box) > viewport.width * 0.8;
+      if (isBackdrop) return;
+      const sketch = { ...box, paths: 1, slanted: Number(slanted && !isDot(box)) };
+      const reach = sketches.length < MAX_SHAPES ? viewport.width / 60 : viewport.width / 10;
+      sketches = absorb(sketches, sketch, reach, mergeSketches);
+    },
+  });
+
+  // A table is all upright strokes. Arrows and curves make a diagram.
+  for (const { paths, slanted, ...box } of sketches) {
+    if (paths >= 5 && slanted >= 2) graphics.figures.push({ ...box, kind: 'drawing', identity: `${paths}` });
+  }
+  return graphics;
+}

@@ -1,0 +1,44 @@
+import type { PDFDocumentLoadingTask, PDFDocumentProxy } from 'pdfjs-dist';
+import { UserError } from '../../common/errors';
+import { MAX_PAGES } from '../limits';
+import type { PdfPlatform } from './ports';
+
+const PROTECTED = 'This PDF is protected. Choose a copy that has no password or restrictions.';
+export const DAMAGED = 'This file is damaged or is not a PDF. Download or export it again.';
+
+/** An A4 page scanned at 600 dpi has 35 million. */
+const MAX_PICTURE_PIXELS = 40_000_000;
+
+export type OpenPdf = { document: PDFDocumentProxy; language: string | null };
+
+const holds = (bytes: Uint8Array, mark: string): boolean => String.fromCharCode(...bytes).includes(mark);
+
+/** Some whole files lack the mark too, so by itself this is no reason to refuse one. */
+export const lacksEndMark = (bytes: Uint8Array): boolean => !holds(bytes.subarray(-1024), '%%EOF');
+
+/** pdf.js takes the bytes over. It is given no address and no scripting, so a PDF can fetch and run nothing. */
+export function startLoading(bytes: Uint8Array, { pdfjs, sources }: PdfPlatform): PDFDocumentLoadingTask {
+  if (!holds(bytes.subarray(0, 1024), '%PDF-')) throw new UserError(DAMAGED);
+  return pdfjs.getDocument({
+    ...sources,
+    data: bytes,
+    isEvalSupported: false,
+    useWorkerFetch: false,
+    maxImageSize: MAX_PICTURE_PIXELS,
+    verbosity: 0,
+  });
+}
+
+export async function openPdf(loading: PDFDocumentLoadingTask): Promise<OpenPdf> {
+  const document = await loading.promise.catch((error: Error) => {
+    // Encryption by certificate or DRM comes as an unknown error that names the method.
+    const locked = error.name === 'PasswordException' || /encrypt/i.test(error.message);
+    throw new UserError(locked ? PROTECTED : DAMAGED);
+  });
+  const info: { EncryptFilterName?: string; Language?: string } = (await document.getMetadata()).info;
+  if (info.EncryptFilterName) throw new UserError(PROTECTED);
+  if (document.numPages > MAX_PAGES) {
+    throw new UserError(`This PDF has more than ${MAX_PAGES} pages. Split it into parts.`);
+  }
+  return { document, language: info.Language?.split('-')[0]?.toLowerCase() || null };
+}

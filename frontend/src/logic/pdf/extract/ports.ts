@@ -1,0 +1,26 @@
+import type * as PdfJs from 'pdfjs-dist';
+import type { DocumentInitParameters } from 'pdfjs-dist/types/src/display/api';
+
+/** Positions are in the image's pixels. */
+export type OcrWord = { text: string; left: number; right: number; confidence: number };
+export type OcrLine = { baseline: number; letterHeight: number; words: OcrWord[] };
+
+/** Reads the text of a page image. */
+export interface Ocr {
+  read(jpeg: Uint8Array): Promise<OcrLine[]>;
+  close(): Promise<void>;
+}
+
+export type Canvas = {
+  context: CanvasRenderingContext2D;
+  /** Encodes the drawing and frees the canvas. */
+  finish(): Promise<Uint8Array>;
+};
+
+/** What reading a PDF needs from a browser, a WebView or Node. */
+export type PdfPlatform = {
+  pdfjs: Pick<typeof PdfJs, 'getDocument' | 'OPS' | 'Util' | 'AnnotationMode'>;
+  sources: Pick<DocumentInitParameters, 'cMapUrl' | 'standardFontDataUrl' | 'worker'>;
+  createCanvas(width: number, height: number): Canvas;
+  ocr: Ocr;
+};

@@ -1,0 +1,81 @@
+import type { Figure, Line, Page } from '../page';
+
+/** How many pages each running text, logo or decoration appears on. */
+export type Repeats = Map<string, number>;
+
+const MARGIN = 0.12;
+const PAGE_NUMBER =
+  /^[-–— ]*(?:(?:page|p\.|pág(?:ina|\.)|pagina|seite|slide|folie|sayfa|第)\s*)?(?:\p{Nd}{1,4}(?:[.-]\d{1,3})?|[ivx]{1,5})(?:\s*(?:\/|of|de|von|sur|di)\s*\p{Nd}{1,4})?\s*页?[-–— ]*$/iu;
+const IMPRINT = /https?:\/\/|www\.|©|copyright|all rights reserved/i;
+
+const inMargin = (line: Line, page: Page): boolean =>
+  line.bottom < page.height * MARGIN || line.top > page.height * (1 - MARGIN);
+
+/** The text as it is, and with each number counted from the page's own, as a page number would be. */
+function textKeys(line: Line, page: Page, bodySize: number): string[] {
+  const text = `${Math.round(line.baseline / 6)} ${line.text.slice(0, 200)}`;
+  if (line.size < bodySize * 0.9) return [text.replace(/(?<= .*)\d+/g, '#')];
+  const counted = [...text.matchAll(/\d+/g)]
+    .slice(1, 5)
+    .map(({ 0: digits, index }) =>
+      [text.slice(0, index), Number(digits) - page.number, text.slice(index + digits.length)].join('#'),
+    );
+  return [text, ...counted];
+}
+
+const placeKey = ({ kind, left, top, right, bottom }: Figure): string =>
+  [kind, ...[left, top, right, bottom].map(Math.round)].join();
+
+export function countRepeats(repeats: Repeats, page: Page, bodySize: number): void {
+  const marginal = page.lines.filter((line) => inMargin(line, page));
+  for (const key of new Set(marginal.flatMap((line) => textKeys(line, page, bodySize)))) {
+    repeats.set(key, (repeats.get(key) ?? 0) + 1);
+  }
+  for (const figure of page.figures.filter(({ identity }) => identity !== '')) {
+    const place = placeKey(figure);
+    const count = (repeats.get(`${place} ${figure.identity}`) ?? 0) + 1;
+    repeats.set(`${place} ${figure.identity}`, count);
+    repeats.set(place, Math.max(count, repeats.get(place) ?? 0));
+  }
+}
+
+/** Removes running headers and footers, page numbers, logos and decorations. */
+export function withoutFurniture(page: Page, repeats: Repeats, bodySize: number, pageCount: number): Page {
+  const largest = page.lines.reduce((size, line) => Math.max(size, line.size), 0);
+  const marginal = page.lines.filter((line) => inMargin(line, page)).slice(0, 200);
+  const seenOn = (line: Line): number =>
+    Math.max(...textKeys(line, page, bodySize).map((key) => repeats.get(key) ?? 0));
+
+  /** A number is a table's cell, not the page's, where its row goes on from the rows before or after it. */
+  const standsApart = (line: Line): boolean =>
+    !page.lines.some((other) => {
+      const distance = Math.abs(other.baseline - line.baseline);
+      const sameColumn = other.left < line.right && line.left < other.right && other.size === line.size;
+      return sameColumn && distance > 1 && distance < line.size * 2.6;
+    });
+
+  const isFurniture = (line: Line): boolean => {
+    if (PAGE_NUMBER.test(line.text) || IMPRINT.test(line.text)) return standsApart(line) || seenOn(line) > 1;
+    const isTitle = line.top < page.height / 2 && line.size > bodySize && line.size >= largest * 0.95;
+    if (isTitle) return false;
+    const isSmall = line.size < bodySize * 0.9;
+    const atEdge = line.bottom < page.height * 0.08 || line.top > page.height * 0.92;
+    if (isSmall || (atEdge && standsApart(line))) return seenOn(line) >= 2;
+    return seenOn(line) >= Math.max(3, pageCount * 0.4) && standsApart(line);
+  };
+  const furniture = new Set(marginal.filter(isFurniture));
+  // Whatever shares the outermost row with a page number or a running title belongs with it.
+  const edgeRows = [...furniture].filter(
+    (line) => line.bottom < page.height * 0.07 || line.top > page.height * 0.93,
+  );
+  const sharesEdgeRow = (line: Line): boolean =>
+    edgeRows.some((other) => Math.abs(other.baseline - line.baseline) < 2 && line.size < other.size * 1.15);
+
+  return {
+    ...page,
+    lines: page.lines.filter((line) => !furniture.has(line) && !sharesEdgeRow(line)),
+    figures: page.figures.filter(
+      (figure) => (repeats.get(placeKey(figure)) ?? 0) < Math.max(2, pageCount * 0.3),
+    ),
+  };
+}

@@ -1,0 +1,64 @@
+import type { Box } from './geometry';
+
+export type Face = 'prose' | 'code' | 'math' | 'dingbat';
+
+/** A run of text in one font, as the PDF draws it. */
+export type Span = {
+  text: string;
+  left: number;
+  right: number;
+  baseline: number;
+  size: number;
+  font: string;
+  face: Face;
+  bold: boolean;
+};
+
+/** `identity` is equal for a logo or a decoration that comes back on other pages. */
+export type Figure = Box & { kind: 'picture' | 'drawing' | 'formula'; identity: string };
+
+export type Graphics = {
+  figures: Figure[];
+  /** Horizontal strokes and edges, which may part the rows of a table. */
+  rules: Box[];
+  /** Tiny shapes, which may be bullets. */
+  dots: Box[];
+};
+
+/** A page turned so that its text is upright. Vertical writing is laid on its side. */
+export type DrawnPage = Graphics & {
+  number: number;
+  width: number;
+  height: number;
+  rotation: number;
+  spans: Span[];
+};
+
+/** Text on one baseline with no wide gap in it: a line of a column, or of a table cell. */
+export type Line = Box & {
+  /** Without its bullet or number. */
+  text: string;
+  marker: string | null;
+  /** Where the text starts, after the marker. */
+  indent: number;
+  baseline: number;
+  size: number;
+  font: string;
+  face: Face;
+  /** The bold text that the line starts with, which may be all of it. */
+  lead: string;
+};
+
+/** A right-to-left page is mirrored, so that every later step reads from the left. */
+export type Page = Omit<DrawnPage, 'spans' | 'dots'> & { mirrored: boolean; lines: Line[] };
+
+/** A part of a page to draw as a card's picture. */
+export type Region = Box & { page: number; rotation: number };
+
+export type Paragraph = Line & { type: 'paragraph'; page: number; lineCount: number };
+export type Illustration = { type: 'illustration'; page: number; kind: Figure['kind']; region: Region };
+export type TableRow = { cells: string[]; bold: boolean; picture?: Region };
+export type Table = { type: 'table'; page: number; rows: TableRow[] };
+
+/** What a page holds, in reading order. */
+export type Block = Paragraph | Illustration | Table;

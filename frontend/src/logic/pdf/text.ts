@@ -1,0 +1,72 @@
+const UNSPACED = '\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}ー、。「」（），：；！？';
+const UNSPACED_LETTER = new RegExp(`[${UNSPACED}]`, 'gu');
+const SPACE_INSIDE_UNSPACED = new RegExp(`(?<=[${UNSPACED}]) (?=[${UNSPACED}])`, 'gu');
+const ENDS_UNSPACED = new RegExp(`[${UNSPACED}]$`, 'u');
+
+/** Ligatures, Arabic and vertical presentation forms, Kangxi radicals and mathematical letters. */
+const GLYPH_VARIANTS = /[\u2F00-\u2FDF\uFB00-\uFDFF\uFE10-\uFEFC\u{1D400}-\u{1D7FF}]+/gu;
+export const UNMAPPED = /[\p{Cc}\p{Co}\uFFFD]/gu;
+
+/** Older TeX draws an accent as a glyph of its own before the letter. */
+const ACCENTS: Record<string, string> = {
+  '´': '\u0301',
+  '`': '\u0300',
+  '¨': '\u0308',
+  ˆ: '\u0302',
+  '˜': '\u0303',
+  ˇ: '\u030C',
+  '¸': '\u0327',
+};
+const LOOSE_ACCENT = /([´¨]|(?<=\p{L})`) ?([aeiouıAEIOU])|([ˆ˜ˇ¸]) ?(\p{L})/gu;
+
+/** Ordinary letters and single spaces, from the glyphs of a PDF. */
+export function plainText(drawn: string): string {
+  return drawn
+    .replace(GLYPH_VARIANTS, (glyphs) => glyphs.normalize('NFKC').replace(/ (?=\p{M})/gu, ''))
+    .replace(LOOSE_ACCENT, (pair) => pair.slice(-1).replace('ı', 'i') + ACCENTS[pair[0]!])
+    .replace(/\s/g, ' ')
+    .replace(UNMAPPED, '')
+    .replace(/[\u200B\uFEFF]/g, '')
+    .replace(/\u00AD(?! *$)/g, '')
+    .replace(/ +/g, ' ')
+    .replace(SPACE_INSIDE_UNSPACED, '')
+    .normalize('NFC')
+    .trim();
+}
+
+/** Joins a wrapped line to the text before it, mending a word that a hyphen broke. */
+export function joinWrapped(before: string, after: string): string {
+  if (before === '' || after === '') return before + after;
+  const end = before.slice(-3);
+  if (end.endsWith('\u00AD') || (/\p{Ll}[-‐]$/u.test(end) && startsLowerCase(after))) {
+    return before.slice(0, -1) + after;
+  }
+  return /\S[-‐]$/u.test(end) || ENDS_UNSPACED.test(end) ? before + after : `${before} ${after}`;
+}
+
+/** Chinese and Japanese count two characters to the word. */
+export function wordCount(text: string): number {
+  const unspaced = text.match(UNSPACED_LETTER)?.length ?? 0;
+  const words = text.replace(UNSPACED_LETTER, ' ').match(/[\p{L}\p{N}]\S*/gu)?.length ?? 0;
+  return words + Math.ceil(unspaced / 2);
+}
+
+export const letterCount = (text: string): number => text.match(/\p{L}/gu)?.length ?? 0;
+export const rightToLeftCount = (text: string): number =>
+  text.match(/(?=[\p{L}\p{M}،؛؟])[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/gu)?.length ?? 0;
+
+export const startsLowerCase = (text: string): boolean => /^\p{Ll}/u.test(text);
+export const endsSentence = (text: string): boolean => /[.!?。！？؟।]["”’)」]?$/u.test(text.slice(-2));
+export const endsWithColon = (text: string): boolean => /[:：]$/u.test(text.slice(-1));
+export const isQuestion = (text: string): boolean => /[?？؟]$/u.test(text.slice(-1));
+
+const SENTENCE_GAP =
+  /(?<=[.!?؟।]["”’)]?)(?<!\b(?:\p{L}|al|cf|etc|vs|Dr|Mrs?|Ms|Prof|St|Figs?|Eq|No|pp|approx)\.) (?=[^\p{Ll}])|(?<=[。！？])(?![」）])/u;
+export const sentencesOf = (text: string): string[] => text.split(SENTENCE_GAP);
+
+/** Equal for texts that differ only in case, spacing or closing punctuation. */
+export const fingerprint = (text: string): string =>
+  text
+    .toLowerCase()
+    .replace(/\s+/g, '')
+    .replace(/[.:。]$/u, '');
