@@ -11,6 +11,8 @@ export const AI_LANGUAGES = [
   { code: 'es', name: 'Spanish' },
 ] as const;
 
+export const AI_LANGUAGE_NAMES = AI_LANGUAGES.map(({ name }) => name).join(', ');
+
 export type AiLanguage = (typeof AI_LANGUAGES)[number];
 
 /** Region and script make no difference: "pt-BR" is Portuguese. */

@@ -2,11 +2,11 @@ import { Cancelled } from '../common/checkpoint';
 import { UserError } from '../common/errors';
 import { createQueue } from '../common/queue';
 import type { DraftCard } from '../library/model';
-import { AI_LANGUAGES, findAiLanguage } from './languages';
+import { AI_LANGUAGE_NAMES, findAiLanguage } from './languages';
 import type { ModelDownload } from './modelDownload';
 import type { LoadedModel, LoadModel } from './modelPorts';
-import { CONTEXT_TOKENS, QUESTION, requestFor, SUMMARY, type Task } from './prompts';
-import { cardsIn } from './reply';
+import { CONTEXT_TOKENS, questionRequest, summaryRequest } from './prompts';
+import { questionCards, summaryCards } from './reply';
 
 type WriteCards = (text: string, lang: string, signal: AbortSignal) => Promise<DraftCard[]>;
 
@@ -17,7 +17,7 @@ export interface LocalModel {
   unload(): Promise<void>;
 }
 
-export const UNSUPPORTED_LANGUAGE = `The AI does not know this language. It knows ${AI_LANGUAGES.map(({ name }) => name).join(', ')}.`;
+export const UNSUPPORTED_LANGUAGE = `The AI does not know this language. It knows ${AI_LANGUAGE_NAMES}.`;
 export const NOT_READY = 'The AI needs a one-time download of about 230 MB.';
 
 export function createLocalModel(
@@ -29,18 +29,20 @@ export function createLocalModel(
   let loaded: LoadedModel | null = null;
 
   const writer =
-    (task: Task): WriteCards =>
+    (requestFor: typeof questionRequest, cardsIn: typeof questionCards): WriteCards =>
     (text, lang, signal) =>
       inTurn(async () => {
         const language = findAiLanguage(lang);
         if (!language) throw new UserError(UNSUPPORTED_LANGUAGE);
         await download.restore();
         if (download.state.get().status !== 'ready') throw new UserError(NOT_READY);
+        const request = requestFor(text, language.name);
+        if (!request) return [];
         try {
           if (!signal.aborted) loaded ??= await load(CONTEXT_TOKENS);
           if (loaded && !signal.aborted) {
-            const reply = await loaded.complete(requestFor(task, text, language.name), signal);
-            if (!signal.aborted) return cardsIn(reply, task, text);
+            const reply = await loaded.complete(request, signal);
+            if (!signal.aborted) return cardsIn(reply, text);
           }
         } catch (error) {
           if (!signal.aborted) throw error;
@@ -49,8 +51,8 @@ export function createLocalModel(
       });
 
   return {
-    summarize: writer(SUMMARY),
-    questions: writer(QUESTION),
+    summarize: writer(summaryRequest, summaryCards),
+    questions: writer(questionRequest, questionCards),
     unload: () =>
       inTurn(async () => {
         const model = loaded;

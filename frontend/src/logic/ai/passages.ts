@@ -3,8 +3,9 @@ import { sentencesOf, tidy, weightOf } from './text';
 export type Passage = { page: number; text: string };
 
 /** Sizes are in letters of an alphabet: see `weightOf`. */
-const MAX_PASSAGE = 900;
+const MAX_PASSAGE = 700;
 const MIN_PASSAGE = 80;
+const MIN_WORD_SHARE = 0.75;
 /** Each passage takes seconds, so a book in full would take hours. */
 export const MAX_PASSAGES = 20;
 
@@ -29,9 +30,15 @@ function splitPage({ page, text }: Passage): Passage[] {
   return parts.map((part) => ({ page, text: part.trim() }));
 }
 
+/** The model writes nonsense about formulas and tables of figures. */
+function isProse({ text }: Passage): boolean {
+  const inWords = (text.match(/[\p{L}\p{M}]{2,}/gu) ?? []).join('').length;
+  return weightOf(text) >= MIN_PASSAGE && inWords >= MIN_WORD_SHARE * text.replaceAll(' ', '').length;
+}
+
 /** Cuts the text to the model's size. Of a long document it takes passages spread evenly from start to end. */
 export function choosePassages(source: Passage[]): { chosen: Passage[]; available: number } {
-  const all = source.flatMap(splitPage).filter(({ text }) => weightOf(text) >= MIN_PASSAGE);
+  const all = source.flatMap(splitPage).filter(isProse);
   const count = Math.min(all.length, MAX_PASSAGES);
   const chosen = Array.from({ length: count }, (_, n) => all[Math.floor(((n + 0.5) * all.length) / count)]!);
   return { chosen, available: all.length };

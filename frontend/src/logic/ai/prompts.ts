@@ -1,43 +1,54 @@
 import type { ModelRequest } from './modelPorts';
+import { sentencesOf, weightOf } from './text';
 
-/** What the model is asked for, and the JSON keys of the card's two sides. */
-export type Task = { front: string; back: string; instruction: (language: string) => string };
-
-export const SUMMARY: Task = {
-  front: 'topic',
-  back: 'summary',
-  instruction: (language) =>
-    `Summarize the text above in ${language}. Reply in JSON, where "topic" names its subject in a few words and "summary" states its main point in one or two sentences.`,
-};
-
-export const QUESTION: Task = {
-  front: 'question',
-  back: 'answer',
-  instruction: (language) =>
-    `Write one quiz question in ${language} about a key fact in the text above. Reply in JSON, where "question" is the question and "answer" is its short answer from the text.`,
-};
-
-/** Room for the longest passage even if each of its bytes is a token. */
+export const MAX_FRONT = 160;
+export const MAX_BACK = 400;
+/** Room for the longest passage and reply, even if each byte is a token. */
 export const CONTEXT_TOKENS = 4096;
-const REPLY_TOKENS = 256;
-
-/** The model's chat format, ChatML. The runtime adds the token that begins a text. */
-const turn = (role: string, content: string): string => `<|im_start|>${role}\n${content}<|im_end|>\n`;
+const REPLY_TOKENS = 512;
+const MIN_ANSWER = 40;
 
 /** The runtime reads "<|…|>" as a control token, with which a document could end its own turn. */
 const asPlainText = (text: string): string => text.replaceAll('<|', '< |');
 
-export function requestFor(task: Task, passage: string, language: string): ModelRequest {
-  const system = `You write study flashcards in ${language}, using only facts from the given text.`;
-  const user = `Text:\n${asPlainText(passage)}\n\n${task.instruction(language)}`;
+const textUpTo = (maxLength: number): object => ({ type: 'string', maxLength });
+
+/** The prompt is in the model's chat format, ChatML. The runtime adds the token that begins a text. */
+function request(passage: string, instruction: string, properties: Record<string, object>): ModelRequest {
   return {
-    prompt: `${turn('system', system)}${turn('user', user)}<|im_start|>assistant\n`,
-    schema: {
-      type: 'object',
-      properties: { [task.front]: { type: 'string' }, [task.back]: { type: 'string' } },
-      required: [task.front, task.back],
-      additionalProperties: false,
-    },
+    prompt: `<|im_start|>user\nText:\n${asPlainText(passage)}\n\n${instruction}<|im_end|>\n<|im_start|>assistant\n`,
+    schema: { type: 'object', properties, required: Object.keys(properties), additionalProperties: false },
     maxTokens: REPLY_TOKENS,
   };
+}
+
+export function summaryRequest(passage: string, language: string): ModelRequest {
+  return request(
+    passage,
+    `Summarize the text above in ${language}, using only what it says. Reply in JSON, where "topic" names its subject in a few words and "summary" states its main point in one or two sentences.`,
+    { topic: textUpTo(MAX_FRONT), summary: textUpTo(MAX_BACK) },
+  );
+}
+
+/** The passage's sentences that could be the back of a card. */
+export function possibleAnswers(passage: string): string[] {
+  const sentences = sentencesOf(asPlainText(passage)).map((sentence) => sentence.trim());
+  return [...new Set(sentences)].filter(
+    (sentence) =>
+      weightOf(sentence) >= MIN_ANSWER && sentence.length <= MAX_BACK && !/[?？؟]$/.test(sentence),
+  );
+}
+
+/**
+ * A model this small makes up answers, so the schema lets it only choose one of the passage's sentences.
+ * It then writes the question to that. Null when no sentence would do.
+ */
+export function questionRequest(passage: string, language: string): ModelRequest | null {
+  const answers = possibleAnswers(passage);
+  if (answers.length === 0) return null;
+  return request(
+    passage,
+    `Make a quiz from the text above. Reply in JSON, where "answer" is the sentence with its most important fact and "question" is a short question in ${language} that this sentence answers.`,
+    { answer: { type: 'string', enum: answers }, question: textUpTo(MAX_FRONT) },
+  );
 }

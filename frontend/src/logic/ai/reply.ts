@@ -1,34 +1,27 @@
 import type { DraftCard } from '../library/model';
-import type { Task } from './prompts';
+import { MAX_BACK, MAX_FRONT, possibleAnswers } from './prompts';
 import { DENSE_SCRIPT, folded, sentencesOf, tidy } from './text';
 
-const MAX_FRONT = 200;
-const MAX_BACK = 400;
-/** The share of a back that has to be found in the passage. */
-const MIN_SUPPORT = 0.6;
+/** The share of each summary sentence that has to be found in the passage. */
+const MIN_SUPPORT = 0.7;
+/** A question that shares less than this with its answer asks about something else. */
+const MIN_OVERLAP = 0.25;
+/** A front that holds more of its back than this leaves nothing to recall. */
+const MAX_GIVEAWAY = 0.75;
 
-function readSides(reply: string, task: Task): [string, string] | null {
+/** An empty text stands for a missing one: the schema cannot stop a reply from running into the token limit. */
+function field(reply: string, key: string): string {
   try {
-    const { [task.front]: front, [task.back]: back } = JSON.parse(reply);
-    return typeof front === 'string' && typeof back === 'string' ? [tidy(front), tidy(back)] : null;
+    const value: unknown = JSON.parse(reply)[key];
+    return typeof value === 'string' ? value : '';
   } catch {
-    // The schema cannot stop a reply from running into the token limit.
-    return null;
+    return '';
   }
-}
-
-function wholeSentencesWithin(limit: number, text: string): string {
-  let kept = '';
-  for (const sentence of sentencesOf(text)) {
-    if ((kept + sentence).trimEnd().length > limit) break;
-    kept += sentence;
-  }
-  return kept.trimEnd();
 }
 
 /** Runs of a few characters, so that a word still matches with another ending, or without spaces. */
 function fragmentsOf(text: string): string[] {
-  return text.split(' ').flatMap((word) => {
+  return (folded(text).match(/\S+/g) ?? []).flatMap((word) => {
     const size = word.match(DENSE_SCRIPT) ? 2 : 4;
     const count = Math.max(1, word.length - size + 1);
     return Array.from({ length: count }, (_, start) => word.slice(start, start + size));
@@ -37,29 +30,46 @@ function fragmentsOf(text: string): string[] {
 
 function shareFound(text: string, source: string): number {
   const fragments = fragmentsOf(text);
-  return fragments.filter((fragment) => source.includes(fragment)).length / fragments.length;
+  const plainSource = folded(source);
+  return fragments.filter((fragment) => plainSource.includes(fragment)).length / (fragments.length || 1);
 }
 
-const numbersIn = (text: string): string[] => text.match(/\p{Nd}+/gu) ?? [];
+const numbersIn = (text: string): string[] => folded(text).match(/\p{Nd}+/gu) ?? [];
 
-/** A small model often invents, repeats itself or changes language. Such a card shares little with its passage. */
-function isSupported(front: string, back: string, passage: string): boolean {
-  const numbers = new Set(numbersIn(passage));
-  return (
-    !` ${front} `.includes(` ${back} `) &&
-    numbersIn(`${front} ${back}`).every((number) => numbers.has(number)) &&
-    shareFound(back, passage) >= MIN_SUPPORT &&
-    shareFound(front, passage) > 0
-  );
+function inventsNumber(text: string, passage: string): boolean {
+  const known = new Set(numbersIn(passage));
+  return numbersIn(text).some((number) => !known.has(number));
 }
 
-/** The card in the model's reply, or none when the reply is unfit to study. */
-export function cardsIn(reply: string, task: Task, passage: string): DraftCard[] {
-  const sides = readSides(reply, task);
-  if (!sides) return [];
-  const front = sides[0];
-  const back = wholeSentencesWithin(MAX_BACK, sides[1]);
-  const [plainFront, plainBack] = [folded(front), folded(back)];
-  if (!/\p{L}/u.test(front) || !plainBack || front.length > MAX_FRONT) return [];
-  return isSupported(plainFront, plainBack, folded(passage)) ? [{ front, back, aiGenerated: true }] : [];
+function cardIfFit(front: string, back: string, passage: string): DraftCard[] {
+  const fit =
+    /\p{L}/u.test(front) &&
+    front.length < MAX_FRONT &&
+    back !== '' &&
+    shareFound(front, passage) > 0 &&
+    !inventsNumber(front, passage) &&
+    shareFound(back, front) <= MAX_GIVEAWAY;
+  return fit ? [{ front: tidy(front), back: tidy(back), aiGenerated: true }] : [];
+}
+
+/** Keeps the summary up to the sentence where the model starts to invent, repeat itself or change language. */
+export function summaryCards(reply: string, passage: string): DraftCard[] {
+  const summary = field(reply, 'summary');
+  const sentences = sentencesOf(tidy(summary).slice(0, MAX_BACK));
+  // At the limit the schema closes the text, even in the middle of a word.
+  if (summary.length >= MAX_BACK) sentences.pop();
+  let back = '';
+  for (const sentence of sentences) {
+    const supported = shareFound(sentence, passage) >= MIN_SUPPORT && !inventsNumber(sentence, passage);
+    if (!supported || back.includes(sentence.trim())) break;
+    back += sentence;
+  }
+  return cardIfFit(field(reply, 'topic'), back, passage);
+}
+
+export function questionCards(reply: string, passage: string): DraftCard[] {
+  const [question, answer] = [field(reply, 'question'), field(reply, 'answer')];
+  const onTheAnswer =
+    possibleAnswers(passage).includes(answer) && shareFound(question, answer) >= MIN_OVERLAP;
+  return onTheAnswer ? cardIfFit(question, answer, passage) : [];
 }

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import Button from '../../components/Button';
+import Notice from '../../components/Notice';
+import Panel from '../../components/Panel';
+import ProgressBar from '../../components/ProgressBar';
+import Row from '../../components/Row';
+import Toggle from '../../components/Toggle';
+import Words from '../../components/Words';
+import { findAiLanguage } from '../../logic/ai/languages';
+import { NOT_READY, UNSUPPORTED_LANGUAGE } from '../../logic/ai/localModel';
+import { choosePassages, type Passage } from '../../logic/ai/passages';
+import type { DraftCard } from '../../logic/library/model';
+import { useAiCards } from './useAiCards';
+import { useModelState } from './useModelState';
+
+type Props = {
+  lang: string;
+  /** A new array switches the option off. */
+  passages: Passage[];
+  onCards: (cards: DraftCard[]) => void;
+  onBusy: (busy: boolean) => void;
+};
+
+const TITLE = 'Add AI summaries/questions';
+const NO_PROSE = 'This PDF has too little running text for the AI.';
+
+export default function AiCardsOption({ lang, passages, onCards, onBusy }: Props): ReactElement {
+  const navigation = useNavigation();
+  const [model, modelJob] = useModelState();
+  const { chosen, available } = useMemo(() => choosePassages(passages), [passages]);
+  const [run, switchTo] = useAiCards({ lang, passages: chosen, onCards, onBusy });
+
+  function obstacle(): string | undefined {
+    if (!findAiLanguage(lang)) return UNSUPPORTED_LANGUAGE;
+    if (model.status === 'unknown') return 'Looking for the AI model…';
+    if (model.status !== 'ready') return NOT_READY;
+    return available === 0 ? NO_PROSE : undefined;
+  }
+
+  const reason = obstacle();
+  const on = run.status === 'writing' || run.status === 'written';
+  const scope =
+    chosen.length < available
+      ? `Reads ${chosen.length} of the ${available} passages, spread through the PDF. It can take several minutes.`
+      : 'Runs on this phone. It can take a few minutes.';
+
+  return (
+    <>
+      <Row
+        title={TITLE}
+        detail={reason ?? scope}
+        action={
+          <Toggle label={TITLE} value={on} disabled={!on && reason !== undefined} onChange={switchTo} />
+        }
+      />
+      <Notice text={modelJob.error} />
+      {reason === NOT_READY && (
+        <Button kind="quiet" title="Get the AI model" onPress={() => navigation.navigate('AiModel')} />
+      )}
+      {run.status === 'writing' && (
+        <Panel>
+          <Words>
+            The AI is reading passage {run.passagesDone + 1} of {chosen.length}
+          </Words>
+          <ProgressBar label="AI progress" value={run.passagesDone / chosen.length} />
+          <Button kind="quiet" title="Cancel AI cards" onPress={() => switchTo(false)} />
+        </Panel>
+      )}
+      {run.status === 'written' && (
+        <Notice
+          kind="info"
+          title={`${run.cardCount || 'No'} AI ${run.cardCount === 1 ? 'card' : 'cards'} written`}
+          text={
+            run.cardCount > 0
+              ? 'AI-written cards can contain mistakes. Check them against the document.'
+              : 'Nothing that the AI wrote matched the document. Check that its language is set correctly.'
+          }
+        />
+      )}
+      {run.status === 'failed' && (
+        <Notice title="No AI cards were added" text={`${run.reason} The other cards are unchanged.`} />
+      )}
+    </>
+  );
+}
