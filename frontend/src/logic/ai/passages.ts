@@ -1,11 +1,10 @@
-import { sentencesOf, tidy, weightOf } from './text';
+import { isMostlyWords, sentencesOf, tidy, weightOf } from './text';
 
 export type Passage = { page: number; text: string };
 
 /** Sizes are in letters of an alphabet: see `weightOf`. */
 const MAX_PASSAGE = 700;
 const MIN_PASSAGE = 80;
-const MIN_WORD_SHARE = 0.75;
 /** Each passage takes seconds, so a book in full would take hours. */
 export const MAX_PASSAGES = 20;
 
@@ -30,11 +29,7 @@ function splitPage({ page, text }: Passage): Passage[] {
   return parts.map((part) => ({ page, text: part.trim() }));
 }
 
-/** The model writes nonsense about formulas and tables of figures. */
-function isProse({ text }: Passage): boolean {
-  const inWords = (text.match(/[\p{L}\p{M}]{2,}/gu) ?? []).join('').length;
-  return weightOf(text) >= MIN_PASSAGE && inWords >= MIN_WORD_SHARE * text.replaceAll(' ', '').length;
-}
+const isProse = ({ text }: Passage): boolean => weightOf(text) >= MIN_PASSAGE && isMostlyWords(text);
 
 /** Cuts the text to the model's size. Of a long document it takes passages spread evenly from start to end. */
 export function choosePassages(source: Passage[]): { chosen: Passage[]; available: number } {

@@ -1,5 +1,5 @@
 import type { ModelRequest } from './modelPorts';
-import { sentencesOf, weightOf } from './text';
+import { isMostlyWords, sentencesOf, weightOf } from './text';
 
 export const MAX_FRONT = 160;
 export const MAX_BACK = 400;
@@ -8,8 +8,15 @@ export const CONTEXT_TOKENS = 4096;
 const REPLY_TOKENS = 512;
 const MIN_ANSWER = 40;
 
-/** The runtime reads "<|…|>" as a control token, with which a document could end its own turn. */
-const asPlainText = (text: string): string => text.replaceAll('<|', '< |');
+/**
+ * The runtime reads "<|…|>" as a control token, with which a document could end its own turn.
+ * A straight quote that the model copies would end its JSON string in mid-sentence.
+ */
+const asPlainText = (text: string): string =>
+  text
+    .replaceAll('<|', '< |')
+    .replace(/(^|[\s(])"/g, '$1“')
+    .replaceAll('"', '”');
 
 const textUpTo = (maxLength: number): object => ({ type: 'string', maxLength });
 
@@ -32,10 +39,13 @@ export function summaryRequest(passage: string, language: string): ModelRequest 
 
 /** The passage's sentences that could be the back of a card. */
 export function possibleAnswers(passage: string): string[] {
-  const sentences = sentencesOf(asPlainText(passage)).map((sentence) => sentence.trim());
+  const sentences = sentencesOf(asPlainText(passage)).map((sentence) => sentence.replace(/^•/, '').trim());
   return [...new Set(sentences)].filter(
     (sentence) =>
-      weightOf(sentence) >= MIN_ANSWER && sentence.length <= MAX_BACK && !/[?？؟]$/.test(sentence),
+      weightOf(sentence) >= MIN_ANSWER &&
+      sentence.length <= MAX_BACK &&
+      isMostlyWords(sentence) &&
+      !/[?？؟]$/.test(sentence),
   );
 }
 

@@ -5,12 +5,18 @@ export const weightOf = (text: string): number => text.length + (text.match(DENS
 
 export const tidy = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
+/** A full stop after an initial or a title ("Dr."), or before a small letter, ends no sentence. */
+const SENTENCE_END = /(?:(?<!(?:^|[\s.(])\p{Lu}\p{Ll}?)\.|[!?؟])\s(?!\p{Ll})|[。！？]|\s(?=•)/gu;
+
 /** Each piece keeps its closing mark and the space after it. */
 export const sentencesOf = (text: string): string[] =>
-  text
-    .replace(/[.!?؟]\s+|[。！？]/g, '$&\0')
-    .split('\0')
-    .filter(Boolean);
+  text.replace(SENTENCE_END, '$&\0').split('\0').filter(Boolean);
+
+/** False for formulas and tables of figures, about which the model writes nonsense. */
+export function isMostlyWords(text: string): boolean {
+  const inWords = (text.match(/[\p{L}\p{M}]{2,}/gu) ?? []).join('').length;
+  return inWords >= 0.75 * text.replaceAll(' ', '').length;
+}
 
 /** Letters and digits only, without case or accents. */
 export const folded = (text: string): string =>
