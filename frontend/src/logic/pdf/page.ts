@@ -39,8 +39,7 @@ export type Line = Box & {
   /** Without its bullet or number. */
   text: string;
   marker: string | null;
-  /** Where the text starts, after the marker. */
-  indent: number;
+
   baseline: number;
   size: number;
   font: string;
@@ -56,9 +55,10 @@ export type Page = Omit<DrawnPage, 'spans' | 'dots'> & { mirrored: boolean; line
 export type Region = Box & { page: number; rotation: number };
 
 export type Paragraph = Line & { type: 'paragraph'; page: number; lineCount: number };
-export type Illustration = { type: 'illustration'; page: number; kind: Figure['kind']; region: Region };
-export type TableRow = { cells: string[]; bold: boolean; picture?: Region };
-export type Table = { type: 'table'; page: number; rows: TableRow[] };
+export type Illustration = Box & { type: 'illustration'; page: number; region: Region };
+/** `style` is equal for rows that are set in the same type. */
+export type TableRow = { cells: string[]; style: string; picture?: Region };
+export type Table = Box & { type: 'table'; page: number; rows: TableRow[]; region: Region };
 
 /** What a page holds, in reading order. */
 export type Block = Paragraph | Illustration | Table;

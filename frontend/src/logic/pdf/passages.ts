@@ -1,7 +1,7 @@
 import { HOUSEKEEPING } from './cards/vocabulary';
 import type { LaidOutPage } from './layout/blocks';
 import type { Block } from './page';
-import { wordCount } from './text';
+import { LOST_SIGN, wordCount } from './text';
 
 export type Passage = { page: number; text: string };
 
@@ -9,7 +9,9 @@ const MIN_WORDS = 12;
 
 function linesOf(block: Block): string[] {
   if (block.type === 'table') return block.rows.map((row) => row.cells.filter(Boolean).join(': '));
-  return block.type === 'paragraph' && block.face === 'prose' ? [block.text] : [];
+  return block.type === 'paragraph' && block.face === 'prose' && !block.text.includes(LOST_SIGN)
+    ? [block.text]
+    : [];
 }
 
 /** Each page's text in reading order, a paragraph to the line, for the AI to write from. */

@@ -36,7 +36,7 @@ export function draftCardsOf(
 }
 
 const REASONS: Record<SkipReason, string> = {
-  blank: 'nothing to read',
+  blank: 'empty, or a picture too large to read',
   unsure: 'no text that could be read with confidence (scans are read in English only)',
   damaged: 'damaged',
 };

@@ -5,7 +5,10 @@ const ENDS_UNSPACED = new RegExp(`[${UNSPACED}]$`, 'u');
 
 /** Ligatures, Arabic and vertical presentation forms, Kangxi radicals and mathematical letters. */
 const GLYPH_VARIANTS = /[\u2F00-\u2FDF\uFB00-\uFDFF\uFE10-\uFEFC\u{1D400}-\u{1D7FF}]+/gu;
-export const UNMAPPED = /[\p{Cc}\p{Co}\uFFFD]/gu;
+export const UNMAPPED = /[\p{Cc}\p{Co}\uFFFD\uFFFF]/gu;
+
+/** Stands for a sign that the PDF does not name. A sentence would be false without it, so none is kept. */
+export const LOST_SIGN = '\uFFFC';
 
 /** Older TeX draws an accent as a glyph of its own before the letter. */
 const ACCENTS: Record<string, string> = {
@@ -17,7 +20,7 @@ const ACCENTS: Record<string, string> = {
   ˇ: '\u030C',
   '¸': '\u0327',
 };
-const LOOSE_ACCENT = /([´¨]|(?<=\p{L})`) ?([aeiouıAEIOU])|([ˆ˜ˇ¸]) ?(\p{L})/gu;
+const LOOSE_ACCENT = /(?:[´¨ˇ¸]|(?<=\p{L})[`ˆ˜]) ?\p{L}/gu;
 
 /** Ordinary letters and single spaces, from the glyphs of a PDF. */
 export function plainText(drawn: string): string {
@@ -34,15 +37,25 @@ export function plainText(drawn: string): string {
     .trim();
 }
 
-/** Joins a wrapped line to the text before it, mending a word that a hyphen broke. */
-export function joinWrapped(before: string, after: string): string {
+/** A word that a line break cut keeps its hyphen only if the document's own words show it to be a compound. */
+function isCompound(first: string, second: string, words: Set<string>): boolean {
+  if (words.has(first + second)) return false;
+  return first.length >= 4 && words.has(first) && (words.has(second) || second.length >= 6);
+}
+
+/** Joins a wrapped line to the text before it. */
+export function joinWrapped(before: string, after: string, words = new Set<string>()): string {
   if (before === '' || after === '') return before + after;
-  const end = before.slice(-3);
-  if (end.endsWith('\u00AD') || (/\p{Ll}[-‐]$/u.test(end) && startsLowerCase(after))) {
-    return before.slice(0, -1) + after;
-  }
+  const end = before.slice(-30);
+  if (end.endsWith('\u00AD')) return before.slice(0, -1) + after;
+  const first = /(\p{L}+)[-‐]$/u.exec(end)?.[1];
+  const second = /^\p{Ll}+/u.exec(after)?.[0];
+  if (first && second && !isCompound(first.toLowerCase(), second, words)) return before.slice(0, -1) + after;
   return /\S[-‐]$/u.test(end) || ENDS_UNSPACED.test(end) ? before + after : `${before} ${after}`;
 }
+
+export const joinSentences = (sentences: string[]): string =>
+  sentences.reduce((text, sentence) => joinWrapped(text, sentence), '');
 
 /** Chinese and Japanese count two characters to the word. */
 export function wordCount(text: string): number {

@@ -1,7 +1,8 @@
-import { areaOf } from '../geometry';
+import { areaOf, union } from '../geometry';
 import { MAX_BACK_LENGTH } from '../limits';
+import type { Region } from '../page';
 import { sum } from '../statistics';
-import { endsWithColon, joinWrapped, sentencesOf } from '../text';
+import { endsWithColon, joinSentences, joinWrapped, LOST_SIGN, sentencesOf } from '../text';
 import type { PdfCard, Point, Topic } from './topic';
 
 /** As many whole sentences as fit. A first sentence that is too long is cut at a word. */
@@ -24,6 +25,9 @@ const lengthOf = (points: Point[]): number => sum(points, (point) => lineOf(poin
 /** Shares the points out over cards, keeping a point with those under it where they fit on one. */
 function packed(points: Point[], mostCards: number): Point[][] {
   const cards: Point[][] = [[]];
+  const total = lengthOf(points);
+  // A list that needs two cards is cut near its middle, not before its last line.
+  const evenShare = total > MAX_BACK_LENGTH && mostCards > 1 ? total * 0.42 : Infinity;
   for (const [index, point] of points.entries()) {
     let end = index + 1;
     while (end < index + 12 && (points[end]?.depth ?? -1) > point.depth) end++;
@@ -31,7 +35,9 @@ function packed(points: Point[], mostCards: number): Point[][] {
     const needed = family <= MAX_BACK_LENGTH ? family : lengthOf([point]);
     const used = lengthOf(cards.at(-1)!);
     const room = MAX_BACK_LENGTH - used;
-    if (used > MAX_BACK_LENGTH / 4 && needed > room) {
+    const isHalfway =
+      cards.length === 1 && used > evenShare && point.depth <= 1 && !endsWithColon(points[index - 1]!.text);
+    if (isHalfway || (used > MAX_BACK_LENGTH / 4 && needed > room)) {
       if (cards.length === mostCards) break;
       cards.push([]);
     }
@@ -46,21 +52,45 @@ function packed(points: Point[], mostCards: number): Point[][] {
 function withoutLooseEnd(points: Point[]): Point[] {
   const last = points.at(-1);
   if (!last || !endsWithColon(last.text)) return points;
-  const text = sentencesOf(last.text).slice(0, -1).reduce(joinWrapped, '');
+  const text = joinSentences(sentencesOf(last.text).slice(0, -1));
   return text === '' ? withoutLooseEnd(points.slice(0, -1)) : [...points.slice(0, -1), { ...last, text }];
 }
 
-export function cardsOf({ front, page, points, illustrations, mostCards }: Topic): PdfCard[] {
-  return packed(points, mostCards).flatMap((part, index) => {
+function legible(point: Point): Point[] {
+  const { text } = point;
+  const whole = text.includes(LOST_SIGN)
+    ? joinSentences(sentencesOf(text).filter((one) => !one.includes(LOST_SIGN)))
+    : text;
+  return /[\p{L}\p{N}]/u.test(whole) ? [{ ...point, text: whole }] : [];
+}
+
+/** The largest picture, together with those so near it that they are parts of one figure. */
+function pictureOf(regions: Region[]): Region | undefined {
+  const [largest, ...others] = [...regions].sort((a, b) => areaOf(b) - areaOf(a));
+  const joined = (picture: Region, other: Region): Region => {
+    const both = { ...picture, ...union(picture, other) };
+    return other.page === picture.page && areaOf(both) < (areaOf(picture) + areaOf(other)) * 3
+      ? both
+      : picture;
+  };
+  return largest && others.reduce(joined, largest);
+}
+
+function backOf(points: Point[]): string {
+  if (points.length === 1) return points[0]!.text;
+  const surplus = Math.max((points[0]?.depth ?? 0) - 1, 0);
+  return points.map((point) => lineOf({ ...point, depth: point.depth - surplus })).join('\n');
+}
+
+export function cardsOf({ front, page, points, pictures, mostCards }: Topic): PdfCard[] {
+  return packed(points.flatMap(legible), mostCards).flatMap((part, index) => {
     const source = part[0]?.page ?? page;
     const pages = [source, part.at(-1)?.page];
-    const nearby = illustrations.filter((one) => part.length === 0 || pages.includes(one.page));
-    const pictures = nearby
-      .filter((one) => one.kind !== 'formula')
-      .sort((a, b) => areaOf(b.region) - areaOf(a.region));
-    const picture = index === 0 ? (pictures[0] ?? nearby[0])?.region : undefined;
-    const shown = picture ? part : withoutLooseEnd(part);
-    const back = shown.length === 1 ? shown[0]!.text : shown.map(lineOf).join('\n');
+    const picture =
+      index === 0
+        ? pictureOf(pictures.filter((one) => part.length === 0 || pages.includes(one.page)))
+        : undefined;
+    const back = backOf(picture ? part : withoutLooseEnd(part));
     return back === '' && !picture ? [] : [{ front, back, page: source, picture }];
   });
 }

@@ -2,7 +2,7 @@ import { type BodyStyle, isAllBold } from '../layout/paragraphs';
 import type { Block, Paragraph } from '../page';
 import { endsSentence, endsWithColon, isQuestion, startsLowerCase, wordCount } from '../text';
 import { canBeFront, entryIn } from './terms';
-import { ASIDE, CAPTION, HOUSEKEEPING } from './vocabulary';
+import { ASIDE, CAPTION, DEPENDENT, HOUSEKEEPING } from './vocabulary';
 
 /** How prominent a heading is, or null for other text. A heading ends the sections of all lesser ones. */
 export function headingRank(
@@ -14,19 +14,26 @@ export function headingRank(
   const { text, size, marker, lineCount, face } = paragraph;
   const words = wordCount(text);
   if (!canBeFront(text) || lineCount > 3 || words > 18 || face === 'math') return null;
-  if (CAPTION.test(text) || /[,;]$/.test(text)) return null;
+  const isDate = /, \d{4}$|، \p{Nd}{4}$/u.test(text);
+  if (CAPTION.test(text) || /[,;]$/.test(text) || isDate) return null;
 
   const isStatement = endsSentence(text) && !isQuestion(text) && words > 4;
   const isBold = isAllBold(paragraph) && !body.bold;
   if (size > body.size * 1.12 && !isStatement && (marker !== '•' || isBold)) return size + Number(isBold) / 2;
   if (size < body.size * 0.92 || isStatement || ASIDE.test(text)) return null;
   if (isBold) return size + 0.5;
-  if (HOUSEKEEPING.test(text) && marker === null) return size;
+  if ((HOUSEKEEPING.test(text) || DEPENDENT.test(text)) && !startsLowerCase(text) && marker === null)
+    return size;
 
   // Fonts can have meaningless names, and a scan has none: a short line that stands alone will do.
   const standsAlone = previous?.type !== 'paragraph' || endsSentence(previous.text) || previous.size > size;
   const opensText = next?.type === 'paragraph' && !startsLowerCase(next.text) && next.size <= size * 1.02;
-  const isPhrase = lineCount === 1 && !endsSentence(text) && !startsLowerCase(text) && face === 'prose';
+  const isPhrase =
+    lineCount === 1 &&
+    !endsSentence(text) &&
+    !startsLowerCase(text) &&
+    face === 'prose' &&
+    !text.includes(',');
   if (!opensText || !isPhrase || marker === '•' || entryIn(paragraph)) return null;
   const hasOwnFont = paragraph.font !== next.font && next.font === body.font;
   const isFollowedByMore =

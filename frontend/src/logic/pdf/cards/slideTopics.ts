@@ -1,15 +1,16 @@
+import { touches } from '../geometry';
 import type { LaidOutPage } from '../layout/blocks';
 import { isAllBold } from '../layout/paragraphs';
 import { MAX_BACK_LENGTH } from '../limits';
-import type { Block, Paragraph } from '../page';
+import type { Block, Illustration, Paragraph, Table } from '../page';
 import { prevailing, share, sum } from '../statistics';
 import { endsSentence, endsWithColon, fingerprint, isQuestion, wordCount } from '../text';
 import { createTableReader } from './tableTopics';
 import { canBeFront, entryIn } from './terms';
 import { bareHeading, type Point, pointOf, qualified, type Topic, topicOf } from './topic';
-import { ASIDE, CAPTION, DEPENDENT, GLOSSARY, HOUSEKEEPING, PARTICULARS } from './vocabulary';
+import { ASIDE, CAPTION, DEPENDENT, GLOSSARY, HOUSEKEEPING, OF_WHOLE_TALK, PARTICULARS } from './vocabulary';
 
-type Slide = { page: number; title: string; paragraphs: Paragraph[]; others: Block[] };
+type Slide = { page: number; title: string; paragraphs: Paragraph[]; others: (Illustration | Table)[] };
 
 /** A top-level point and the points under it. */
 type Group = { head: Paragraph; points: Point[] };
@@ -18,22 +19,44 @@ const LINK = /https?:\/\/|www\.|\S@\S+\.\w/;
 
 const isParagraph = (block: Block): block is Paragraph => block.type === 'paragraph';
 
+/** The largest text at the top, and the subtitle close under it. */
+function headingOf(paragraphs: Paragraph[], height: number): Paragraph[] {
+  const title = paragraphs
+    .filter(
+      (one) => one.top < height * 0.25 && one.marker !== '•' && one.face === 'prose' && canBeFront(one.text),
+    )
+    .reduce<Paragraph | null>((best, one) => (!best || one.size > best.size * 1.05 ? one : best), null);
+  if (!title || (endsSentence(title.text) && !isQuestion(title.text) && title.top > height * 0.15)) return [];
+  const subtitle = paragraphs.find(
+    (one) =>
+      one.top > title.top &&
+      one.top < title.bottom + one.size * 0.8 &&
+      one.bottom < height * 0.22 &&
+      one.marker === null &&
+      one.size < title.size &&
+      wordCount(one.text) <= 7 &&
+      canBeFront(one.text) &&
+      !endsSentence(one.text) &&
+      !endsWithColon(one.text),
+  );
+  return subtitle ? [title, subtitle] : [title];
+}
+
 function slideOf({ number, height, blocks }: LaidOutPage): Slide {
   const all = blocks.filter(isParagraph);
-  const title = all
-    .filter((one) => one.top < height * 0.25 && one.marker !== '•' && canBeFront(one.text))
-    .reduce<Paragraph | null>((best, one) => (!best || one.size > best.size * 1.05 ? one : best), null);
-  const rest = all.filter((one) => one !== title && (!title || one.bottom > title.top));
+  const heading = headingOf(all, height);
+  const [title, subtitle] = heading.map((one) => bareHeading(one.text));
+  const rest = all.filter((one) => !heading.includes(one) && one.bottom > (heading[0]?.top ?? 0));
   const size = prevailing(rest, (one) => one.size) ?? 0;
-  const largest = rest.reduce((most, one) => (one.marker ? Math.max(most, one.size) : most), size);
   const isCredit = (one: Paragraph): boolean =>
     LINK.test(one.text) || CAPTION.test(one.text) || PARTICULARS.test(one.text.split(':')[0]!);
-  const isFinePrint = (one: Paragraph): boolean => one.marker === null && one.size < largest * 0.72;
+  const isFinePrint = (one: Paragraph): boolean =>
+    one.marker === null && one.face !== 'code' && (one.size < size * 0.72 || one.size < height / 45);
   return {
     page: number,
-    title: title ? bareHeading(title.text) : '',
+    title: subtitle ? qualified(title, subtitle) : (title ?? ''),
     paragraphs: rest.filter((one) => !isCredit(one) && !isFinePrint(one)),
-    others: blocks.filter((block) => !isParagraph(block)),
+    others: blocks.filter((block) => block.type !== 'paragraph'),
   };
 }
 
@@ -46,19 +69,20 @@ function isStepTowards(slide: Slide, next: Slide | undefined): boolean {
   return isKept && !(slide.others.some((block) => block.type === 'table') && next.others.length === 0);
 }
 
-/** Scraps of a diagram: short, unbulleted, and in line with none of the slide's text. */
+/** Scraps of a diagram are short, have no bullet, and neither follow the slide's text nor line up with it. */
 function withoutLabels(paragraphs: Paragraph[]): Paragraph[] {
   const isText = (one: Paragraph): boolean => one.marker !== null || wordCount(one.text) >= 5;
-  const margins = paragraphs.filter(isText).slice(0, 50);
-  return paragraphs.filter(
-    (one, index) =>
-      isText(one) ||
-      (one.face !== 'prose' && endsWithColon(paragraphs[index - 1]?.text ?? '')) ||
-      (wordCount(one.text) > 0 &&
-        margins.some(
-          (other) => other.left - one.left > -one.size * 0.5 && other.left - one.left < one.size * 2.5,
-        )),
-  );
+  const texts = paragraphs.filter(isText).slice(0, 50);
+  const kept: Paragraph[] = [];
+  for (const one of paragraphs) {
+    const above = kept.at(-1);
+    const follows = above !== undefined && one.top > above.top && touches(above, one, 0, one.size);
+    const linesUp = texts.some(
+      (text) => text.left > one.left - one.size / 2 && text.left < one.left + one.size * 2.5,
+    );
+    if (isText(one) || follows || (linesUp && wordCount(one.text) > 0)) kept.push(one);
+  }
+  return kept;
 }
 
 function groupsOf(paragraphs: Paragraph[]): Group[] {
@@ -101,41 +125,51 @@ function ownTopic(
 function topicsOn(slide: Slide, title: string, readTable: ReturnType<typeof createTableReader>): Topic[] {
   const context = GLOSSARY.test(slide.title) ? undefined : title;
   const groups = groupsOf(withoutLabels(slide.paragraphs));
-  const length = sum(groups, (group) => sum(group.points, (point) => point.text.length + 3));
-  const isCrowded = length > MAX_BACK_LENGTH;
-  const candidates = groups.map((group) => ownTopic(group, context, isCrowded));
+  const isCrowded =
+    sum(groups, (group) => sum(group.points, (point) => point.text.length + 3)) > MAX_BACK_LENGTH;
+  const candidates = groups.map((group) => ownTopic(group, context, isCrowded || title === ''));
   // One definition on a slide that fits a card is best left with the rest.
-  const splits = isCrowded || candidates.filter(Boolean).length > 1;
+  const splits = isCrowded || title === '' || candidates.filter(Boolean).length > 1;
   const own = splits ? candidates.filter((topic) => topic !== null) : [];
 
   const main = topicOf(title, slide.page, '', 2);
   main.points = groups.flatMap((group, index) => (splits && candidates[index] ? [] : group.points));
-  main.illustrations = slide.others.filter((block) => block.type === 'illustration');
+  const rows = slide.others.flatMap((block) => {
+    const topics = block.type === 'table' && block.rows.length >= 3 ? readTable(block, context) : [];
+    if (topics.length === 0) main.pictures.push(block.region);
+    return topics;
+  });
   const words = sum(main.points, (point) => wordCount(point.text));
   const onlyAsks =
-    main.points.length > 0 &&
-    isQuestion(main.points.at(-1)!.text) &&
+    isQuestion(main.points.at(-1)?.text ?? '') &&
     share(main.points, (point) => isQuestion(point.text)) >= 0.5;
-  const isThin = words < (own.length > 0 ? 10 : 4) && main.illustrations.length === 0;
-  const rows = slide.others.flatMap((block) => (block.type === 'table' ? readTable(block, context) : []));
-  return [...(isThin || onlyAsks ? [] : [main]), ...own, ...rows];
+  const isThin = words < (own.length + rows.length > 0 ? 10 : 4) && main.pictures.length === 0;
+  return [...(title === '' || isThin || onlyAsks ? [] : [main]), ...own, ...rows];
 }
+
+const isCover = ({ page, paragraphs }: Slide): boolean =>
+  page === 1 &&
+  paragraphs.every((one) => one.marker === null && !(endsSentence(one.text) && wordCount(one.text) > 6));
 
 /** The topics of a presentation: each slide under its title, and the terms that slides define. */
 export function slideTopics(pages: LaidOutPage[]): Topic[] {
   const slides = pages.map(slideOf);
-  const readTable = createTableReader();
-  let subject: string | undefined;
+  const readTable = createTableReader(true);
+  const onCover = slides[0] && isCover(slides[0]) ? pages[0]!.blocks.filter(isParagraph) : [];
+  const talk = onCover
+    .filter((one) => canBeFront(one.text) && one.text.length < 60)
+    .sort((a, b) => b.size - a.size)[0]?.text;
+  let subject = talk;
   return slides.flatMap((slide, index) => {
-    const isCover =
-      slide.page === 1 &&
-      slide.paragraphs.every(
-        (one) => one.marker === null && wordCount(one.text) < 14 && !endsSentence(one.text),
-      );
-    if (slide.title === '' || isCover || HOUSEKEEPING.test(slide.title)) return [];
-    const leansOnSubject = DEPENDENT.test(slide.title) || ASIDE.test(slide.title);
-    if (!leansOnSubject) subject = slide.title;
+    const { title } = slide;
+    if (isCover(slide) || HOUSEKEEPING.test(title)) return [];
+    const leans = DEPENDENT.test(title) || ASIDE.test(title);
+    if (!leans && title !== '') subject = title;
     if (isStepTowards(slide, slides[index + 1])) return [];
-    return topicsOn(slide, leansOnSubject ? qualified(subject, slide.title) : slide.title, readTable);
+    return topicsOn(
+      slide,
+      leans ? qualified(OF_WHOLE_TALK.test(title) ? talk : subject, title) : title,
+      readTable,
+    );
   });
 }

@@ -8,14 +8,15 @@ import { COLUMN_HEADER } from './vocabulary';
 const isNumeric = (cell: string): boolean => /\d/.test(cell) && letterCount(cell) <= 1;
 const keyOf = (row: TableRow): string => fingerprint(row.cells.join('|'));
 
-function headerOf([first, ...rest]: TableRow[]): TableRow | null {
+function headerOf([first, ...rest]: TableRow[], onSlide: boolean): TableRow | null {
   if (!first || rest.length === 0) return null;
   const namesNumbers = first.cells.some(
     (cell, column) => letterCount(cell) > 1 && share(rest, (row) => isNumeric(row.cells[column] ?? '')) > 0.8,
   );
-  const standsOut = first.bold && share(rest, (row) => row.bold) < 0.5;
+  const standsOut = share(rest, (row) => row.style === first.style) < 0.3;
   const isNamed = share(first.cells, (cell) => COLUMN_HEADER.test(cell)) >= 0.5;
-  return standsOut || isNamed || namesNumbers || first.cells[0] === '' ? first : null;
+  const isExpected = onSlide && first.cells.length > 2;
+  return standsOut || isExpected || isNamed || namesNumbers || first.cells[0] === '' ? first : null;
 }
 
 /** A first column that only counts the rows. */
@@ -33,14 +34,14 @@ function unfolded(rows: TableRow[]): TableRow[] {
 }
 
 /** Makes a topic of each row. Remembers the last header, for a table that goes on over a page break. */
-export function createTableReader(): (table: Table, context?: string) => Topic[] {
+export function createTableReader(onSlides: boolean): (table: Table, context?: string) => Topic[] {
   let last: { header: TableRow | null; page: number } = { header: null, page: 0 };
 
   return ({ page, rows: printed }, context) => {
     const counted = unfolded(printed);
     const rows = isCounter(counted) ? counted.map((row) => ({ ...row, cells: row.cells.slice(1) })) : counted;
     const goesOn = last.page === page - 1 && last.header?.cells.length === rows[0]!.cells.length;
-    const header = headerOf(rows) ?? (goesOn ? last.header : null);
+    const header = headerOf(rows, onSlides) ?? (goesOn ? last.header : null);
     last = { header, page };
 
     const entries = rows.filter((row) => !header || keyOf(row) !== keyOf(header));
@@ -50,7 +51,13 @@ export function createTableReader(): (table: Table, context?: string) => Topic[]
 
     return entries.flatMap(({ cells: [first = '', ...others], picture }) => {
       const front = first.replace(/\s*[:：–—-]$/u, '').replace(/\n/g, ' ');
-      if (!canBeFront(front) && !(/^\d{3,4}$/.test(front) && !others.every(isNumeric))) return [];
+      // A year or a symbol is a fair front where the row says what it stands for.
+      const isExplained = front !== '' && front.length <= 12 && others.some((cell) => letterCount(cell) > 2);
+      if (
+        !canBeFront(front) &&
+        !(isExplained && (/^\d{3,4}$/.test(front) || (header && !/^[\d.]+$/.test(front))))
+      )
+        return [];
       const lines = others.flatMap((cell, index) => {
         const name = header?.cells[index + 1];
         const needsName =
@@ -60,7 +67,7 @@ export function createTableReader(): (table: Table, context?: string) => Topic[]
       });
       const topic = topicOf(qualified(context, front), page);
       topic.points = lines.map((text) => ({ text, marker: null, depth: 0, page }));
-      if (picture) topic.illustrations.push({ type: 'illustration', page, kind: 'picture', region: picture });
+      if (picture) topic.pictures.push(picture);
       return [topic];
     });
   };

@@ -1,6 +1,6 @@
-import type { Paragraph } from '../page';
-import { isQuestion, letterCount, sentencesOf, startsLowerCase, wordCount } from '../text';
-import { CLAUSE_WORD, DEFINING_SENTENCE } from './vocabulary';
+import type { Block, Paragraph } from '../page';
+import { isQuestion, letterCount, LOST_SIGN, sentencesOf, startsLowerCase, wordCount } from '../text';
+import { CLAUSE_WORD, DEFINING_SENTENCE, VAGUE_SUBJECT } from './vocabulary';
 
 export type Entry = { term: string; definition: string };
 
@@ -10,9 +10,13 @@ const SEPARATOR_AT_EDGE = /^[\s:：.–—―=-]+|[\s:：.–—―=-]+$/gu;
 const isBalanced = (text: string): boolean => text.split(/[([（]/).length === text.split(/[)\]）]/).length;
 
 export function canBeFront(text: string): boolean {
-  const hasWord =
-    /\p{L}{2}|\p{Lo}|^\p{Lu}$/u.test(text) && letterCount(text) >= text.replace(/\s/g, '').length * 0.4;
-  return hasWord && text.length <= (isQuestion(text) ? 220 : 130) && !/^(page|slide) \d+/i.test(text);
+  const hasWord = /\p{L}{2}|\p{Lo}/u.test(text) && letterCount(text) >= text.replace(/\s/g, '').length * 0.4;
+  return (
+    hasWord &&
+    !text.includes(LOST_SIGN) &&
+    text.length <= (isQuestion(text) ? 220 : 130) &&
+    !/^(page|slide) \d+/i.test(text)
+  );
 }
 
 const isTerm = (text: string, mostWords: number): boolean =>
@@ -22,8 +26,8 @@ const isTerm = (text: string, mostWords: number): boolean =>
   !/[;=。]|\p{L}{4}\. /u.test(text);
 
 /** "Term: definition", "Term – definition", or a bold term that the definition follows. */
-export function entryIn({ text, lead, face }: Paragraph): Entry | null {
-  if (face !== 'prose') return null;
+export function entryIn({ text, lead, face }: Paragraph, inList = false): Entry | null {
+  if (face === 'math' && lead === '' && !inList) return null;
   const boldTerm = lead === text ? '' : lead.replace(SEPARATOR_AT_EDGE, '');
   const [, term = '', definition = ''] = SEPARATED.exec(text) ?? [];
   if (boldTerm !== '' && term.startsWith(boldTerm) && wordCount(term) <= wordCount(boldTerm) + 2) {
@@ -35,8 +39,27 @@ export function entryIn({ text, lead, face }: Paragraph): Entry | null {
       return { term: boldTerm, definition: rest.replace(/^[.:]? /, '') };
     if (/^(?: \([^()]*\))? (?:is|are|refers?|means) /.test(rest)) return { term: boldTerm, definition: text };
   }
-  const isPlainTerm = isTerm(term, 4) && !CLAUSE_WORD.test(term) && !/[,?]/.test(term.replace(/\(.*\)/, ''));
-  return isPlainTerm && letterCount(definition) > 0 ? { term, definition } : null;
+  const isPhrase = isTerm(term, 4) && !CLAUSE_WORD.test(term) && !/[,?]/.test(term.replace(/\(.*\)/, ''));
+  return (inList ? isTerm(term, 7) : isPhrase && letterCount(definition) > 0) ? { term, definition } : null;
+}
+
+/** In a row of three paragraphs that are parted alike, even "to be – ser" is a term and its meaning. */
+export function isListedEntry(blocks: Block[], index: number): boolean {
+  const separatorAt = (at: number): string | undefined => {
+    const block = blocks[at];
+    const [, term, definition] = (block?.type === 'paragraph' && SEPARATED.exec(block.text)) || [];
+    return term && definition && (block as Paragraph).text.slice(term.length, -definition.length).trim();
+  };
+  const own = separatorAt(index);
+  const matches = (step: number): boolean => separatorAt(index + step) === own;
+  return (
+    own !== undefined &&
+    [
+      [-2, -1],
+      [-1, 1],
+      [1, 2],
+    ].some((steps) => steps.every(matches))
+  );
 }
 
 /** The sentences of running text that say what something is. */
@@ -48,6 +71,3 @@ export function definitionsIn(text: string): Entry[] {
     return [{ term: term[0]!.toUpperCase() + term.slice(1), definition: sentence }];
   });
 }
-
-const VAGUE_SUBJECT =
-  /^(?:in|for|as|at|on|one|some|other|first|second|third|last|next|final|former|latter|below|above|result|problem|reason|answer|goal|idea|figure|table)\b/i;

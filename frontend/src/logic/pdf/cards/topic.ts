@@ -1,4 +1,4 @@
-import type { Illustration, Paragraph, Region } from '../page';
+import type { Paragraph, Region } from '../page';
 
 /** A line of a card's back. `depth` counts list levels, and 0 is running text. */
 export type Point = { text: string; marker: string | null; depth: number; page: number };
@@ -8,7 +8,7 @@ export type Topic = {
   front: string;
   page: number;
   points: Point[];
-  illustrations: Illustration[];
+  pictures: Region[];
   /** How many cards the points may fill. */
   mostCards: number;
 };
@@ -26,7 +26,7 @@ export const topicOf = (front: string, page: number, text = '', mostCards = 1): 
   front,
   page,
   points: text === '' ? [] : [{ text, marker: null, depth: 0, page }],
-  illustrations: [],
+  pictures: [],
   mostCards,
 });
 

@@ -86,3 +86,14 @@ export const DEFINING_SENTENCE = new RegExp(
   ),
   'u',
 );
+
+/** What starts a subject that is no term, as in "The result is a …". */
+export const VAGUE_SUBJECT =
+  /^(?:in|for|as|at|on|one|some|other|first|second|third|last|next|final|former|latter|below|above|result|problem|reason|answer|goal|idea|figure|table)\b/i;
+
+/** Slide titles that speak of the whole talk, not of the slide before. */
+export const OF_WHOLE_TALK = whole(
+  '(?:summary|conclusions?|recap|review|overview|introduction|motivation|background|resumen|résumé)',
+);
+
+export const AFFILIATION = /universi|department|institut|college|school of|\blab\b|\S@\S/i;

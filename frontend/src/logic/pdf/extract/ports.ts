@@ -3,7 +3,7 @@ import type { DocumentInitParameters } from 'pdfjs-dist/types/src/display/api';
 
 /** Positions are in the image's pixels. */
 export type OcrWord = { text: string; left: number; right: number; confidence: number };
-export type OcrLine = { baseline: number; letterHeight: number; words: OcrWord[] };
+export type OcrLine = { upright: boolean; baseline: number; letterHeight: number; words: OcrWord[] };
 
 /** Reads the text of a page image. */
 export interface Ocr {

@@ -1,6 +1,6 @@
 import type { PDFPageProxy } from 'pdfjs-dist';
-import { areaOf } from '../geometry';
-import type { DrawnPage, Graphics, Span } from '../page';
+import { areaOf, heightOf, widthOf } from '../geometry';
+import type { DrawnPage, Figure, Graphics, Region, Span } from '../page';
 import { sum } from '../statistics';
 import { letterCount, UNMAPPED } from '../text';
 import { drawRegion } from './drawRegion';
@@ -13,6 +13,8 @@ export type SkipReason = 'blank' | 'unsure' | 'damaged';
 
 /** About 200 dpi on A4. */
 const SCAN_PIXELS = 4_000_000;
+const TITLE_PIXELS = 150_000;
+const TITLE_BAND = 0.25;
 /** A scanner app may stamp its name or a page number on a scan, as real text. */
 const STAMP_LETTERS = 40;
 
@@ -29,9 +31,27 @@ function isGarbled(spans: Span[]): boolean {
   return unmapped > readable / 3 || (signs > 20 && signs > readable);
 }
 
+async function scan(
+  source: PDFPageProxy,
+  region: Region,
+  pixels: number,
+  platform: PdfPlatform,
+): Promise<Span[] | null> {
+  const scale = Math.sqrt(pixels / areaOf(region));
+  return confidentSpans(await platform.ocr.read(await drawRegion(source, region, scale, platform)), scale);
+}
+
+/** PowerPoint exports a slide's title as a picture when it may not embed the font. */
+function picturedTitle({ width, height, spans, figures }: DrawnPage): Figure | undefined {
+  const foot = height * TITLE_BAND;
+  const hasTitle = lettersIn(spans.filter((span) => span.baseline < foot && span.size > height / 30)) > 0;
+  if (width < height || hasTitle || !spans.some((span) => span.size > height / 30)) return undefined;
+  return figures.find((figure) => figure.bottom < foot && widthOf(figure) > heightOf(figure) * 2);
+}
+
 /** A page's own text and figures or, where it has no text, what OCR reads on it. */
 export async function readPage(source: PDFPageProxy, platform: PdfPlatform): Promise<DrawnPage | SkipReason> {
-  const { pdfjs, ocr } = platform;
+  const { pdfjs } = platform;
   const operators = await source.getOperatorList({
     intent: 'print',
     annotationMode: pdfjs.AnnotationMode.DISABLE,
@@ -41,18 +61,23 @@ export async function readPage(source: PDFPageProxy, platform: PdfPlatform): Pro
   const frame = { number: source.pageNumber, width, height, rotation };
   if (vertical) return { ...frame, ...NO_GRAPHICS, width: height, height: width, spans };
 
-  const graphics = readGraphics(operators, viewport, pdfjs);
-  const page = { ...frame, ...graphics, spans };
-  const letters = isGarbled(spans) ? 0 : lettersIn(spans);
-  const isCovered = graphics.figures.some((figure) => areaOf(figure) > width * height * 0.6);
-  const mayBeStamped = isCovered && letters < STAMP_LETTERS && spans.every((span) => span.size < height / 40);
-  if (letters > 0 && !mayBeStamped) return page;
-  if (graphics.figures.length + graphics.dots.length === 0 && !isGarbled(spans)) {
-    return spans.some((span) => !/^[\d\s]*$/.test(span.text)) ? page : 'blank';
-  }
-
-  const scale = Math.sqrt(SCAN_PIXELS / (width * height));
+  const page = { ...frame, ...readGraphics(operators, viewport, pdfjs), spans };
   const whole = { page: frame.number, rotation, left: 0, top: 0, right: width, bottom: height };
-  const scanned = confidentSpans(await ocr.read(await drawRegion(source, whole, scale, platform)), scale);
+  const garbled = isGarbled(spans);
+  const letters = garbled ? 0 : lettersIn(spans);
+  const isCovered = page.figures.some((figure) => areaOf(figure) > areaOf(whole) * 0.6);
+  const mayBeStamped = isCovered && letters < STAMP_LETTERS && spans.every((span) => span.size < height / 40);
+  if (letters > 0 && !mayBeStamped) {
+    const title = picturedTitle(page);
+    const band = title && { ...whole, bottom: title.bottom + 2 };
+    const words = band && (await scan(source, band, TITLE_PIXELS, platform));
+    if (!words) return page;
+    const figures = page.figures.filter((figure) => figure.bottom > band.bottom);
+    // Capitals measure short, so the title is given the size of the largest text.
+    const size = spans.reduce((most, span) => Math.max(most, span.size * 1.1), 0);
+    return { ...page, figures, spans: [...words.map((word) => ({ ...word, size })), ...spans] };
+  }
+  if (page.figures.length + page.dots.length === 0 && !garbled) return 'blank';
+  const scanned = await scan(source, whole, SCAN_PIXELS, platform);
   return scanned ? { ...frame, ...NO_GRAPHICS, spans: scanned } : 'unsure';
 }

@@ -3,6 +3,7 @@ import type { TextItem } from 'pdfjs-dist/types/src/display/api';
 import type { Face, Span } from '../page';
 import { prevailing } from '../statistics';
 import type { PdfPlatform } from './ports';
+import { readSigns } from './signs';
 
 export type PageText = { spans: Span[]; viewport: PageViewport; vertical: boolean };
 
@@ -13,7 +14,10 @@ const FACES: [Face, RegExp][] = [
   ['code', /mono(?!type)|courier|consol|menlo|CMTT|SFTT|NimbusMon|code|typewriter/i],
 ];
 
-/** Clockwise, in whole degrees. */
+/** Arabic reads well without them, and drawn apart they would land on the wrong letter. */
+const LOOSE_VOWEL_SIGN = /^[\u064B-\u0652\uFC5E-\uFC63\uFE70-\uFE7F ]+$/;
+
+/** In whole degrees. */
 function turnOf({ transform: [a, b] }: TextItem): number {
   return (Math.round((Math.atan2(b, a) * 180) / Math.PI) + 360) % 360;
 }
@@ -44,17 +48,18 @@ export async function readText(page: PDFPageProxy, { pdfjs }: PdfPlatform): Prom
     if (Math.abs(((turnOf(item) - rotation + 540) % 360) - 180) > 5) continue;
     if (item.str.trim() === '') {
       const last = spans.at(-1);
-      if (last && item.width > 0 && !/\p{M}$/u.test(last.text)) last.text += ' ';
+      if (last && item.width > 0) last.text += ' ';
       continue;
     }
     const [, , , height, x, y] = pdfjs.Util.transform(viewport.transform, item.transform);
     const onPage = x > -item.width && x < viewport.width && y > 0 && y <= viewport.height;
-    if (!onPage || Math.abs(height) < 1) continue;
-    if (!styles.has(item.fontName)) styles.set(item.fontName, styleOf(page, item.fontName));
+    if (!onPage || Math.abs(height) < 1 || LOOSE_VOWEL_SIGN.test(item.str)) continue;
+    const style = styles.get(item.fontName) ?? styleOf(page, item.fontName);
+    styles.set(item.fontName, style);
     const left = vertical ? y : x;
     spans.push({
-      ...styles.get(item.fontName)!,
-      text: item.str,
+      ...style,
+      text: readSigns(item.str, style.font, style.face),
       left,
       right: left + (vertical ? item.height : item.width) * page.userUnit,
       baseline: vertical ? viewport.width - x : y,

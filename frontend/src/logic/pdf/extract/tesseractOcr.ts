@@ -2,7 +2,8 @@ import type * as Tesseract from 'tesseract.js';
 import { UserError } from '../../common/errors';
 import type { Ocr, OcrLine } from './ports';
 
-const lineOf = ({ baseline, rowAttributes, words }: Tesseract.Line): OcrLine => ({
+const lineOf = ({ bbox: line, baseline, rowAttributes, words }: Tesseract.Line): OcrLine => ({
+  upright: words.length < 2 || line.x1 - line.x0 > line.y1 - line.y0,
   baseline: (baseline.y0 + baseline.y1) / 2,
   letterHeight: rowAttributes.rowHeight,
   words: words.map(({ text, bbox, confidence }) => ({ text, left: bbox.x0, right: bbox.x1, confidence })),

@@ -1,28 +1,27 @@
-import { type Box, heightOf } from '../geometry';
-import type { Figure, Line } from '../page';
+import type { Line } from '../page';
 
-export type Item = Line | Figure;
+/** Lines that stand side by side, from left to right. */
+export type Band = { top: number; bottom: number; lines: Line[] };
 
-/** Items that stand side by side, from left to right. */
-export type Band = { top: number; bottom: number; items: Item[] };
+export const linesOf = (bands: Band[]): Line[] => bands.flatMap((band) => band.lines);
 
-export const isLine = (item: Item): item is Line => 'text' in item;
-export const itemsOf = (bands: Band[]): Item[] => bands.flatMap((band) => band.items);
+/** Close-set lines overlap a little, so only the middle of a line's height counts. */
+const coreOf = ({ baseline, size }: Line): { top: number; bottom: number } => ({
+  top: baseline - size * 0.47,
+  bottom: baseline - size * 0.08,
+});
 
-/** Close-set lines overlap a little, so only an item's core counts. */
-const inset = (box: Box): number => Math.min(heightOf(box) * 0.3, 6);
-
-/** Cuts items into bands, from the top down. */
-export function bandsOf(items: Item[]): Band[] {
+/** Cuts lines into bands, from the top down. */
+export function bandsOf(lines: Line[]): Band[] {
   const bands: Band[] = [];
-  for (const item of [...items].sort((a, b) => a.top + inset(a) - b.top - inset(b))) {
-    const [top, bottom] = [item.top + inset(item), item.bottom - inset(item)];
+  for (const line of [...lines].sort((a, b) => coreOf(a).top - coreOf(b).top)) {
+    const { top, bottom } = coreOf(line);
     const last = bands.at(-1);
     if (last && top < last.bottom) {
-      last.items.push(item);
+      last.lines.push(line);
       last.bottom = Math.max(last.bottom, bottom);
-    } else bands.push({ top, bottom, items: [item] });
+    } else bands.push({ top, bottom, lines: [line] });
   }
-  for (const band of bands) band.items.sort((a, b) => a.left - b.left);
+  for (const band of bands) band.lines.sort((a, b) => a.left - b.left);
   return bands;
 }

@@ -1,16 +1,27 @@
 import type { Checkpoint } from '../../common/checkpoint';
-import { type Box, intersection, mirrored } from '../geometry';
-import type { Block, Figure, Line, Page, Region, TableRow } from '../page';
+import { type Box, boundsOf, heightOf, intersection, middleOf, mirrored, touches } from '../geometry';
+import type { Block, Illustration, Line, Page, Region, TableRow } from '../page';
 import { median, prevailing } from '../statistics';
 import { joinWrapped } from '../text';
-import { isLine, type Item } from './bands';
+
 import { withFiguresSettled } from './figures';
 import { countRepeats, type Repeats, withoutFurniture } from './furniture';
 import { type BodyStyle, isAllBold, paragraphsOf } from './paragraphs';
 import { flowsOf } from './readingOrder';
+import type { Grid } from './tables';
 
 export type LaidOutPage = { number: number; height: number; isSlide: boolean; blocks: Block[] };
 export type Layout = { pages: LaidOutPage[]; body: BodyStyle };
+
+function wordsOf(lines: Line[]): Set<string> {
+  const words = new Set<string>();
+  for (const { text } of lines) {
+    // The first and the last may be halves of a word.
+    for (const word of text.toLowerCase().match(/(?<=\P{L})\p{Ll}{2,20}(?!\p{L}|-$)/gu) ?? [])
+      words.add(word);
+  }
+  return words;
+}
 
 function bodyStyleOf(pages: Page[]): BodyStyle {
   const lines = pages.flatMap((page) => page.lines);
@@ -30,47 +41,77 @@ function bodyStyleOf(pages: Page[]): BodyStyle {
   return {
     size,
     font: prevailing(lines, (line) => line.font) ?? '',
+    face: prevailing(lines, (line) => line.face) ?? 'prose',
     bold: prevailing(lines, isAllBold) ?? false,
+    words: wordsOf(lines),
     leading: Math.min(median(leadings), 2.5),
   };
 }
 
-function regionOf(figure: Figure, page: Page, body: BodyStyle): Region {
-  const pad = figure.kind === 'picture' ? 0 : body.size * 0.4;
-  const { left, top, right, bottom } = page.mirrored ? mirrored(figure, page.width) : figure;
-  const padded: Box = { left: left - pad, top: top - pad, right: right + pad, bottom: bottom + pad };
+function regionOf(box: Box, page: Page, pad: number): Region {
+  const { left, top, right, bottom } = page.mirrored ? mirrored(box, page.width) : box;
+  const padded = { left: left - pad, top: top - pad, right: right + pad, bottom: bottom + pad };
   const whole = { left: 0, top: 0, right: page.width, bottom: page.height };
   return { ...intersection(padded, whole), page: page.number, rotation: page.rotation };
 }
 
-function blocksOf(page: Page, body: BodyStyle): Block[] {
-  const rowOf = (cells: Item[][]): TableRow => {
-    const figure = cells.flat().find((item): item is Figure => !isLine(item));
-    const textOf = (cell: Item[]): string =>
-      cell
-        .filter(isLine)
-        .reduce(
-          (text, line) => (text && line.marker ? `${text}\n${line.text}` : joinWrapped(text, line.text)),
-          '',
-        );
-    return {
-      cells: cells.map(textOf),
-      bold: cells.flat().filter(isLine).every(isAllBold),
-      picture: figure && regionOf(figure, page, body),
-    };
-  };
+/** After the nearest block above the figure in its column, or else after the one beside it. */
+function placeOf(figure: Box, blocks: Block[]): number {
+  const distanceTo = (block: Block): number =>
+    block.top > middleOf(figure)
+      ? Infinity
+      : middleOf(figure) -
+        block.top +
+        (touches(block, figure, 0, Infinity) ? 0 : Math.abs(block.left - figure.left) / 2);
+  const distances = blocks.map(distanceTo);
+  const least = distances.reduce((a, b) => Math.min(a, b), Infinity);
+  return least === Infinity ? 0 : distances.indexOf(least) + 1;
+}
 
-  return flowsOf([...page.lines, ...page.figures], page.rules).flatMap((flow): Block[] => {
-    if ('grid' in flow) return [{ type: 'table', page: page.number, rows: flow.grid.map(rowOf) }];
-    const figures = flow.items.filter((item): item is Figure => !isLine(item));
-    return [...paragraphsOf(flow.items.filter(isLine), page.number, body), ...figures]
-      .sort((a, b) => a.top - b.top)
-      .map((item) =>
-        'type' in item
-          ? item
-          : { type: 'illustration', page: page.number, kind: item.kind, region: regionOf(item, page, body) },
-      );
+function blocksOf(page: Page, body: BodyStyle): Block[] {
+  const pad = body.size * 0.4;
+  const unplaced = new Set(page.figures);
+  const illustrationOf = (box: Box, margin: number): Illustration => ({
+    ...boundsOf([box]),
+    type: 'illustration',
+    page: page.number,
+    region: regionOf(box, page, margin),
   });
+
+  function rowOf(cells: Line[][]): TableRow {
+    const lines = cells.flat();
+    const row = boundsOf(lines);
+    const picture = [...unplaced].find(
+      (figure) => touches(figure, row, page.width / 4, 0) && heightOf(figure) < page.height / 5,
+    );
+    if (picture) unplaced.delete(picture);
+    const addLine = (text: string, line: Line): string =>
+      text !== '' && line.marker ? `${text}\n${line.text}` : joinWrapped(text, line.text, body.words);
+    return {
+      cells: cells.map((cell) => cell.reduce(addLine, '')),
+      style: lines.map((line) => `${line.font} ${isAllBold(line)} ${Math.round(line.size)}`).at(-1)!,
+      picture: picture && regionOf(picture, page, 0),
+    };
+  }
+
+  /** A table of formulas is better seen than read. */
+  function tableOf(grid: Grid): Block {
+    const bounds = boundsOf(grid.flat(2));
+    const formulas = page.figures.filter(
+      (figure) => figure.kind === 'formula' && touches(figure, bounds, pad * 4, 0),
+    );
+    formulas.forEach((formula) => unplaced.delete(formula));
+    const picture = illustrationOf(boundsOf([bounds, ...formulas]), pad * 2);
+    return formulas.length > 0 ? picture : { ...picture, type: 'table', rows: grid.map(rowOf) };
+  }
+
+  const blocks = flowsOf(page.lines, page.rules).flatMap((flow): Block[] =>
+    'grid' in flow ? [tableOf(flow.grid)] : paragraphsOf(flow.lines, page.number, body),
+  );
+  for (const figure of [...unplaced].sort((a, b) => a.top - b.top)) {
+    blocks.splice(placeOf(figure, blocks), 0, illustrationOf(figure, figure.kind === 'picture' ? 0 : pad));
+  }
+  return blocks;
 }
 
 /** Puts each page's paragraphs, tables and figures in reading order. */

@@ -11,7 +11,7 @@ import {
 } from '../geometry';
 import type { Figure, Line, Page } from '../page';
 import { sum } from '../statistics';
-import { wordCount } from '../text';
+import { LOST_SIGN, wordCount } from '../text';
 
 /** Bounds the pairwise search for formulas. */
 const MAX_FORMULA_PARTS = 600;
@@ -28,16 +28,27 @@ function stackedFormulas(lines: Line[], bodySize: number): Figure[] {
     const offset = Math.abs(line.baseline - other.baseline) / Math.max(line.size, other.size);
     return offset > 0.25 && offset < 0.98 && touches(line, other, bodySize * 0.7);
   };
+  const isUnspeakable = (line: Line): boolean =>
+    line.text.includes(LOST_SIGN) || parts.some((other) => isStackedOn(line, other));
   let formulas: Figure[] = [];
-  for (const line of parts) {
-    if (line.face !== 'math' || !parts.some((other) => isStackedOn(line, other))) continue;
+  for (const line of parts.filter((part) => part.face === 'math' && isUnspeakable(part))) {
     const around = parts.filter((other) => touches(line, other, bodySize * 2.5, bodySize * 0.1));
-    const formula: Figure = { ...boundsOf(around), kind: 'formula', identity: '' };
-    formulas = absorb(formulas, formula, bodySize * 0.6, grown);
+    formulas = absorb(
+      formulas,
+      { ...boundsOf(around), kind: 'formula', identity: '' },
+      bodySize * 0.6,
+      grown,
+    );
   }
-  return formulas.map((formula) =>
-    parts.filter((part) => touches(formula, part, bodySize * 2.5, bodySize * 0.2)).reduce(grown, formula),
-  );
+  return formulas.map((formula) => {
+    const whole = parts
+      .filter((part) => touches(formula, part, bodySize * 2.5, bodySize * 0.2))
+      .reduce(grown, formula);
+    // Words on the formula's own line are part of the picture, or it would be cut in the middle.
+    return lines
+      .filter((line) => touches(whole, line, bodySize * 0.5, -bodySize * 0.45))
+      .reduce(grown, whole);
+  });
 }
 
 /** Keeps the figures that are worth a card, and takes their labels out of the page's text. */
@@ -59,24 +70,19 @@ export function withFiguresSettled(page: Page, bodySize: number): Page {
     .reduce<Figure[]>((all, figure) => absorb(all, figure, 2, grown), [])
     .filter(isSubstantial)
     .map((figure) => {
+      // A drawing's labels stick out of its strokes.
       const reach = figure.kind === 'drawing' ? bodySize : 0;
-      const labels = page.lines.filter(
-        (line) =>
-          isLabel(line) &&
-          line.size <= bodySize &&
-          touches(figure, line, reach) &&
-          line.size < bodySize * (reach ? 1.01 : 0.9),
-      );
-      return labels.reduce(grown, figure);
+      const largest = bodySize * (figure.kind === 'drawing' ? 1.01 : 0.9);
+      return page.lines
+        .filter((line) => isLabel(line) && line.size < largest && touches(figure, line, reach))
+        .reduce(grown, figure);
     });
-  const outside = (shapes: Figure[], lines: Line[], belongs: (line: Line) => boolean): Line[] =>
-    lines.filter((line) => !(belongs(line) && shapes.some((shape) => holdsCentreOf(shape, line))));
-  const unlabelled = outside(
-    figures,
-    page.lines,
-    (line) => isLabel(line) || line.size <= bodySize * 0.8 || line.face === 'math',
+  const isIn = (shapes: Figure[], line: Line): boolean => shapes.some((shape) => holdsCentreOf(shape, line));
+  const isMinor = (line: Line): boolean => isLabel(line) || line.face === 'math';
+  const unlabelled = page.lines.filter(
+    (line) => !((isMinor(line) || line.size <= bodySize * 0.8) && isIn(figures, line)),
   );
   const formulas = stackedFormulas(unlabelled, bodySize);
-  const lines = outside(formulas, unlabelled, (line) => line.face === 'math' || isLabel(line));
-  return { ...page, lines: lines.filter((line) => line.text !== ''), figures: [...figures, ...formulas] };
+  const lines = unlabelled.filter((line) => !(isMinor(line) && line.lead === '' && isIn(formulas, line)));
+  return { ...page, lines, figures: [...figures, ...formulas] };
 }

@@ -55,13 +55,16 @@ export function withoutFurniture(page: Page, repeats: Repeats, bodySize: number,
     });
 
   const isFurniture = (line: Line): boolean => {
-    if (PAGE_NUMBER.test(line.text) || IMPRINT.test(line.text)) return standsApart(line) || seenOn(line) > 1;
+    if (PAGE_NUMBER.test(line.text) || IMPRINT.test(line.text))
+      return standsApart(line) || seenOn(line) > 1 || /^page \d/i.test(line.text);
     const isTitle = line.top < page.height / 2 && line.size > bodySize && line.size >= largest * 0.95;
     if (isTitle) return false;
     const isSmall = line.size < bodySize * 0.9;
     const atEdge = line.bottom < page.height * 0.08 || line.top > page.height * 0.92;
     if (isSmall || (atEdge && standsApart(line))) return seenOn(line) >= 2;
-    return seenOn(line) >= Math.max(3, pageCount * 0.4) && standsApart(line);
+    const isTableHeader =
+      !standsApart(line) && marginal.some((other) => other !== line && other.baseline === line.baseline);
+    return seenOn(line) >= Math.max(3, pageCount * 0.4) && !isTableHeader;
   };
   const furniture = new Set(marginal.filter(isFurniture));
   // Whatever shares the outermost row with a page number or a running title belongs with it.

@@ -26,9 +26,12 @@ const hasDotBefore = (line: Box, size: number, dots: Box[]): boolean =>
 function lineOf(run: Run, page: DrawnPage, pageIsMirrored: boolean, dots: Box[]): Line {
   const rightToLeft = readsFromTheRight(run.spans, pageIsMirrored);
   const first = run.spans.at(rightToLeft ? -1 : 0)!;
-  const hasBullet = run.spans.length > 1 && isBulletSpan(first);
-  const spans = run.spans.filter((span) => !(span === first && hasBullet) && span.face !== 'dingbat');
-  const size = prevailing(spans, (span) => (span.size < run.size * 0.88 ? run.size : span.size)) ?? run.size;
+  const hasBullet = run.spans.length > 1 && isBulletSpan(first, run.spans.at(rightToLeft ? -2 : 1));
+  const spans = run.spans.filter((span) => !(span === first && hasBullet));
+  const size =
+    prevailing(spans, (span) =>
+      span.size < run.size * 0.88 && span.text.length < 12 ? run.size : span.size,
+    ) ?? run.size;
   const pieces = piecesOf(spans, { baseline: run.baseline, size }, rightToLeft);
   const spelled = spell(pieces, rightToLeft);
   const face = faceOf(spans, spelled);
@@ -56,7 +59,7 @@ function lineOf(run: Run, page: DrawnPage, pageIsMirrored: boolean, dots: Box[])
     ...box,
     text: unmarked(spelled),
     marker: /\w/.test(typed) ? typed : isBulleted ? '•' : null,
-    indent: hasBullet || typed !== '' ? box.left + size : box.left,
+
     baseline: run.baseline,
     size,
     font: prevailing(spans, (span) => span.font) ?? '',
@@ -75,7 +78,7 @@ export function withLines(drawn: DrawnPage): Page {
   const bullets = turned(dots);
   const lines = groupIntoRuns(spans)
     .map((run) => lineOf(run, drawn, isMirrored, bullets))
-    .filter((line) => line.text !== '' || line.face === 'math')
+    .filter((line) => line.text !== '')
     .sort((a, b) => a.baseline - b.baseline || a.left - b.left);
   return { ...frame, mirrored: isMirrored, lines, figures: turned(figures), rules: turned(rules) };
 }

@@ -1,9 +1,18 @@
 import { boundsOf, union, widthOf } from '../geometry';
-import type { Line, Paragraph } from '../page';
+import type { Face, Line, Paragraph } from '../page';
 import { endsSentence, endsWithColon, isQuestion, joinWrapped, startsLowerCase, wordCount } from '../text';
 
-/** What most of a document's text is like. `leading` is in ems. */
-export type BodyStyle = { size: number; font: string; bold: boolean; leading: number };
+/** What most of a document's text is like. */
+export type BodyStyle = {
+  size: number;
+  font: string;
+  face: Face;
+  bold: boolean;
+  /** In ems. */
+  leading: number;
+  /** Every word that it holds, in lower case. */
+  words: Set<string>;
+};
 
 const ENTRY = /^[^\s:：.,][^:：.,]{0,40}?(?: [-–—=] |: |：)\S/u;
 
@@ -26,46 +35,54 @@ function mendLines(lines: Line[]): Line[] {
   return mended;
 }
 
+export const firstWordWidth = (line: Line): number =>
+  (widthOf(line) * (/^[^\s\p{Lo}]{1,14}|^\S{1,6}/u.exec(line.text)?.[0].length ?? 1)) / line.text.length;
+
+const startsEntry = (line: Line): boolean => ENTRY.test(line.text) || (line.lead !== '' && !isAllBold(line));
+
+/** Whether the line goes on from the one above it, in a column that ends at `margin`. */
 function wrapsOnto(paragraph: Paragraph, above: Line, line: Line, margin: number, body: BodyStyle): boolean {
   const { size } = line;
-  if (Math.abs(above.size - size) > size * 0.08) return false;
-  if (line.baseline - above.baseline > size * Math.max(1.45, body.leading * 1.15)) return false;
-  if (
-    line.left > above.right ||
-    (line.face === 'code' && above.face === 'code' && !body.font.match(/courier|mono/i))
-  ) {
-    return false;
-  }
   const isOpen = !endsSentence(above.text) && !endsWithColon(above.text);
-  if (line.marker !== null) return false;
+  const isFull = above.right + firstWordWidth(line) + size > margin && wordCount(above.text) >= 3;
+  const inMidSentence = isOpen && startsLowerCase(line.text) && wordCount(above.text) >= 3;
+  const widestPitch = inMidSentence && isFull ? 2.1 : 1.45;
+  if (line.baseline - above.baseline > size * Math.max(widestPitch, body.leading * 1.15)) return false;
+  if (line.marker !== null || Math.abs(above.size - size) > size * 0.08 || line.left > above.right)
+    return false;
+  if (line.face === 'code' && above.face === 'code' && body.face !== 'code') return false;
   if (paragraph.marker !== null && line.left < paragraph.left - size * 0.5) return false;
-  if (isAllBold(paragraph) !== isAllBold(line) && !startsLowerCase(line.text)) return false;
-  if (isAllBold(paragraph) && isAllBold(line) && isOpen && size > body.size * 1.1) return true;
+  if (isAllBold(paragraph) !== isAllBold(line) && !(inMidSentence && (isFull || !isAllBold(paragraph))))
+    return false;
 
   const isFlush = Math.abs(line.left - paragraph.left) < size * 0.3;
-  const startsEntry = (one: Line): boolean => ENTRY.test(one.text) || (one.lead !== '' && !isAllBold(one));
-  if (isFlush && startsEntry(line) && (!isOpen || startsEntry(above))) return false;
+  const isCentred = !isFlush && Math.abs(line.left + line.right - above.left - above.right) < size * 0.7;
+  if (isOpen && size > body.size * 1.1 && (isCentred || isAllBold(line))) return true;
+  if (
+    isFlush &&
+    startsEntry(line) &&
+    (!isOpen || (startsEntry(above) && (ENTRY.test(line.text) || !inMidSentence)))
+  )
+    return false;
 
-  const nextWord = (widthOf(line) * (/^\S{1,14}/.exec(line.text)?.[0].length ?? 1)) / line.text.length;
-  const isFull = above.right + nextWord + size > margin && wordCount(above.text) >= 3;
   if (isOpen) {
     const hangs = paragraph.marker !== null && line.left > paragraph.left + size * 0.3;
-    return (
-      isFull ||
-      hangs ||
-      /[,-]$/.test(above.text) ||
-      (startsLowerCase(line.text) && wordCount(above.text) >= 3)
-    );
+    return isFull || hangs || inMidSentence || /[,-]$/.test(above.text);
   }
   if (paragraph.lineCount === 1 && isQuestion(above.text)) return false;
-  const isIndented = line.left > above.left + size * 0.6 && paragraph.lineCount > 1;
-  const leavesHang = line.left < above.left - size * 0.6 && paragraph.lineCount > 1;
-  return isFull && !isIndented && !leavesHang;
+  const shifts = Math.abs(line.left - above.left) > size * 0.6 && paragraph.lineCount > 1;
+  return isFull && !shifts;
 }
 
-export function extended(paragraph: Paragraph, more: Line): Paragraph {
-  const text = joinWrapped(paragraph.text, more.text);
-  const lead = isAllBold(paragraph) ? joinWrapped(paragraph.lead, more.lead) : paragraph.lead;
+/** Text that runs beside a picture or in a box wraps before the column ends. */
+function marginAt(lines: Line[], index: number, columnEnd: number): number {
+  const nearby = boundsOf(lines.slice(Math.max(index - 3, 0), index + 3));
+  return widthOf(nearby) > lines[index]!.size * 25 ? nearby.right : columnEnd;
+}
+
+export function extended(paragraph: Paragraph, more: Line, { words }: BodyStyle): Paragraph {
+  const text = joinWrapped(paragraph.text, more.text, words);
+  const lead = isAllBold(paragraph) ? joinWrapped(paragraph.lead, more.lead, words) : paragraph.lead;
   return { ...paragraph, text, lead, lineCount: paragraph.lineCount + 1 };
 }
 
@@ -73,12 +90,16 @@ export function extended(paragraph: Paragraph, more: Line): Paragraph {
 export function paragraphsOf(column: Line[], page: number, body: BodyStyle): Paragraph[] {
   if (column.length === 0) return [];
   const lines = mendLines(column);
-  const margin = boundsOf(lines).right;
+  const columnEnd = boundsOf(lines).right;
   const paragraphs: Paragraph[] = [];
   lines.forEach((line, index) => {
     const last = paragraphs.at(-1);
-    if (last && wrapsOnto(last, lines[index - 1]!, line, margin, body)) {
-      paragraphs[paragraphs.length - 1] = { ...extended(last, line), bottom: line.bottom };
+    if (last && wrapsOnto(last, lines[index - 1]!, line, marginAt(lines, index, columnEnd), body)) {
+      paragraphs[paragraphs.length - 1] = {
+        ...extended(last, line, body),
+        right: Math.max(last.right, line.right),
+        bottom: line.bottom,
+      };
     } else paragraphs.push({ ...line, type: 'paragraph', page, lineCount: 1 });
   });
   return paragraphs;

@@ -8,12 +8,19 @@ const WIDEST_SPACE = 0.9;
 const WIDEST_BULLET_GAP = 3;
 const ROW_HEIGHT = 4;
 
-export const BULLET = /^[•●○◦▪▫■□‣⁃▶►▸▹▷➢➤➔❖◆◇✓✔✗❑❒☐★·∙◮・\p{Co}]/u;
-export const NUMBERING = /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})[.)]|[-–—*])/u;
+export const BULLET = /^[•●○◦▪▫■□‣⁃▶►▸▹▷➢➤➔❖◆◇✓✔✗❑❒☐★·∙◮・→\p{Co}]/u;
+export const NUMBERING = /^(?:\(?(?:\d{1,3}|[a-z]|[ivx]{2,4})[.)]|[-–—*+])/u;
 
-export const isBulletSpan = ({ text, face }: Span): boolean =>
-  text.trim().length === 1 &&
-  (face === 'dingbat' || BULLET.test(text) || (face === 'code' && text[0] === 'o'));
+/** Some publishers' bullets are a small glyph set large, which the PDF calls a letter. */
+const isDisguisedBullet = (span: Span, next: Span | undefined): boolean =>
+  !!next && span.size > next.size * 1.5 && span.right - span.left < span.size * 0.35;
+
+export const isBulletSpan = (span: Span, next?: Span): boolean =>
+  span.text.trim().length === 1 &&
+  (span.face === 'dingbat' ||
+    BULLET.test(span.text) ||
+    (span.face === 'code' && span.text[0] === 'o' && next?.face !== 'code') ||
+    isDisguisedBullet(span, next));
 
 function isLoneMarker({ spans }: Run): boolean {
   if (spans.length > 2) return false;
@@ -21,18 +28,26 @@ function isLoneMarker({ spans }: Run): boolean {
   return (spans.length === 1 && isBulletSpan(spans[0]!)) || NUMBERING.exec(text)?.[0] === text.trim();
 }
 
-/** Bold can be faked by drawing the same glyphs again, a hair to the side. */
-const overprints = (span: Span, earlier: Span): boolean =>
-  span.text.trim() === earlier.text.trim() &&
-  span.left - earlier.left < Math.min(span.size * 0.15, (span.right - span.left) / 2) &&
-  Math.abs(span.baseline - earlier.baseline) < span.size * 0.15;
+/** Bold can be faked by drawing glyphs again, a hair to the side. Gives the two as one, if they are such. */
+function overprinted(earlier: Span, span: Span): Span | null {
+  const [under, over] = [earlier.text.trim(), span.text.trim()];
+  const hair = Math.min(span.size * 0.15, (span.right - span.left) / 2);
+  if (span.left > earlier.right - hair || Math.abs(span.baseline - earlier.baseline) > hair) return null;
+  // pdf.js may have joined the last copy of one glyph to the first copy of the next.
+  const glyphWidth = (span.right - span.left) / over.length;
+  const repeated = Math.min(Math.round((earlier.right - span.left) / glyphWidth), over.length);
+  const isInPlace = Math.abs(earlier.right - repeated * glyphWidth - span.left) < hair;
+  if (repeated === 0 || !isInPlace || !under.endsWith(over.slice(0, repeated))) return null;
+  return { ...earlier, text: under + span.text.trimStart().slice(repeated), right: span.right, bold: true };
+}
 
 function continues(run: Run, span: Span): boolean {
   const size = Math.max(run.size, span.size);
   const isScript = Math.min(run.size, span.size) < size * 0.88 || /^\p{M}/u.test(span.text);
   if (Math.abs(span.baseline - run.baseline) > size * (isScript ? 0.55 : 0.25)) return false;
   const gap = span.left - run.right;
-  if (isLoneMarker(run)) return gap < size * WIDEST_BULLET_GAP;
+  if (isLoneMarker(run) || (isDisguisedBullet(run.spans.at(-1)!, span) && run.spans.length === 1))
+    return gap < size * WIDEST_BULLET_GAP;
   // A drop cap or a large numeral is no part of the line beside it.
   return gap < size * WIDEST_SPACE && Math.min(run.size, span.size) > size * 0.4;
 }
@@ -54,9 +69,12 @@ export function groupIntoRuns(spans: Span[]): Run[] {
     if (!run) runs.push((run = { spans: [], right: span.right, baseline: span.baseline, size: span.size }));
 
     const last = run.spans.at(-1);
-    if (last && overprints(span, last)) run.spans[run.spans.length - 1] = { ...span, bold: true };
+    const merged = last && overprinted(last, span);
+    if (merged) run.spans[run.spans.length - 1] = merged;
     else {
-      if (span.size > run.size * 1.1 || isLoneMarker(run)) {
+      // The line's size is that of its words, not of a marker or a superscript.
+      const followsMarker = run.spans.length === 1 && isBulletSpan(last!, span);
+      if (span.size > run.size * 1.1 || followsMarker || isLoneMarker(run)) {
         run.size = span.size;
         run.baseline = span.baseline;
       }

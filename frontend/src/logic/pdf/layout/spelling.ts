@@ -79,11 +79,18 @@ export function piecesOf(
     const gap = (shown[index + 1]?.left ?? Infinity) - edge;
     if (gap > line.size * 0.17 || (span.text.endsWith(' ') && span.face !== 'math')) spaced.add(span);
   });
+  const places = new Map(shown.map((span, index) => [span, index]));
   const ordered = rightToLeft ? fromTheRight(shown) : shown;
   return ordered.map((span, index) => {
     const next = ordered[index + 1];
-    const turns = rightToLeft && next && [span, next].some((one) => rightToLeftCount(one.text) > 0);
-    const isSpaced = turns || (next && next.left < span.left) ? spaced.has(next!) : spaced.has(span);
+    const goesLeft = next !== undefined && rightToLeft && next !== shown[places.get(span)! + 1];
+    // A space is noted on the span to its left.
+    const leftOfGap = !goesLeft
+      ? span
+      : rightToLeftCount(span.text) > 0
+        ? shown[places.get(span)! - 1]
+        : next;
+    const isSpaced = leftOfGap !== undefined && spaced.has(leftOfGap);
     return { text: span.text.trimEnd() + (isSpaced ? ' ' : ''), bold: span.bold };
   });
 }

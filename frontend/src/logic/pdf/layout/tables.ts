@@ -1,22 +1,33 @@
 import { type Box, boundsOf, middleOf } from '../geometry';
 import type { Line } from '../page';
 import { median, share } from '../statistics';
-import { wordCount } from '../text';
-import { type Band, isLine, type Item, itemsOf } from './bands';
+import { endsSentence, wordCount } from '../text';
+import { type Band, linesOf } from './bands';
+import { firstWordWidth } from './paragraphs';
 
-/** Rows of cells. A cell holds its items from the top down. */
-export type Grid = Item[][][];
+/** Rows of cells. A cell holds its lines from the top down. */
+export type Grid = Line[][][];
 
 const OWN_SEPARATOR = /\S(?: [-–—=] |: |：)\S/u;
 
 const rulesAcross = (rules: Box[], x: number): number[] =>
   rules.filter((rule) => rule.left < x + 2 && rule.right > x - 2).map((rule) => rule.top);
 
-/** The lines that have blank space above them. */
-const blockStarts = (lines: Line[]): Line[] =>
-  [...lines]
-    .sort((a, b) => a.baseline - b.baseline)
-    .filter((line, i, all) => i === 0 || line.baseline - all[i - 1]!.baseline > line.size * 1.55);
+const topDown = (lines: Line[]): Line[] => [...lines].sort((a, b) => a.baseline - b.baseline);
+const pitchesOf = (lines: Line[]): number[] =>
+  lines.slice(1).map((line, i) => line.baseline - lines[i]!.baseline);
+
+/** On each side, the lines that have more space above them than wrapped lines have. */
+function blockStarts(sides: Line[][]): Line[][] {
+  const sorted = sides.map(topDown);
+  const { size } = sorted[0]![0]!;
+  const tightest = sorted
+    .flatMap(pitchesOf)
+    .reduce((least, pitch) => (pitch > size * 0.8 ? Math.min(least, pitch) : least), Infinity);
+  return sorted.map((lines) =>
+    lines.filter((line, i) => i === 0 || line.baseline - lines[i - 1]!.baseline > tightest * 1.25),
+  );
+}
 
 function shareLevelWith(lines: Line[], others: Line[]): number {
   const levels = new Set(others.map((line) => Math.round(line.baseline)));
@@ -39,19 +50,23 @@ export function looksLikeTable(before: Line[], after: Line[], rules: Box[], x: n
   );
   if (ruled.size >= 2 && ruled.size >= before.length / 8) return true;
 
-  const starts = blockStarts(before);
-  const isProse = share(before, (line) => wordCount(line.text) >= 5) > 0.5;
-  if (isProse) return starts.length >= 3 && shareLevelWith(starts, blockStarts(after)) >= 0.75;
+  const wraps = share(before, (line) => /^\p{Lu}/u.test(line.text) || endsSentence(line.text)) < 0.85;
+  if (wraps && share(before, (line) => wordCount(line.text) >= 5) > 0.5) {
+    const [starts = [], otherStarts = []] = blockStarts([before, after]);
+    return starts.length >= 3 && shareLevelWith(starts, otherStarts) >= 0.75;
+  }
+  const isList = share(before, (line) => line.marker === '•') >= 0.4;
+  if (isList) return shareLevelWith(before, after) >= 0.8;
   return Math.max(shareLevelWith(before, after), shareLevelWith(after, before)) >= 0.6;
 }
 
 /** Where each column ends. Only full rows count, since a heading among them may span columns. */
 function columnEdges(bands: Band[]): number[] {
   const edges: number[] = [];
-  const items = itemsOf(bands.filter((band) => band.items.length > 1));
-  for (const item of items.sort((a, b) => a.left - b.left)) {
-    if (item.left > (edges.at(-1) ?? -Infinity)) edges.push(item.right);
-    else edges[edges.length - 1] = Math.max(edges.at(-1)!, item.right);
+  const lines = linesOf(bands.filter((band) => band.lines.length > 1));
+  for (const line of lines.sort((a, b) => a.left - b.left)) {
+    if (line.left > (edges.at(-1) ?? -Infinity)) edges.push(line.right);
+    else edges[edges.length - 1] = Math.max(edges.at(-1)!, line.right);
   }
   return edges;
 }
@@ -67,13 +82,9 @@ function splitWhere(bands: Band[], startsRow: (band: Band, above: Band) => boole
 
 /** Sorts the bands along a gutter into rows and cells. Trailing bands that are no rows are left over. */
 export function gridOf(candidates: Band[], rules: Box[], x: number): { grid: Grid; bandCount: number } {
-  const size = median(
-    itemsOf(candidates)
-      .filter(isLine)
-      .map((line) => line.size),
-  );
+  const size = median(linesOf(candidates).map((line) => line.size));
   const gapAbove = (band: Band, above: Band): number => band.top - above.bottom;
-  let bandCount = candidates.findLastIndex((band) => band.items.some((item) => item.left > x)) + 1;
+  let bandCount = candidates.findLastIndex((band) => band.lines.some((line) => line.left > x)) + 1;
   while (
     candidates[bandCount] &&
     gapAbove(candidates[bandCount]!, candidates[bandCount - 1]!) < size * 0.95
@@ -84,11 +95,11 @@ export function gridOf(candidates: Band[], rules: Box[], x: number): { grid: Gri
 
   const found = columnEdges(bands);
   const edges = found.length > 1 ? found : [x, Infinity];
-  const columnOf = (item: Item): number => {
-    const column = edges.findIndex((edge) => item.left < edge);
+  const columnOf = (line: Line): number => {
+    const column = edges.findIndex((edge) => line.left < edge);
     return column < 0 ? edges.length - 1 : column;
   };
-  const opensRow = (band: Band): boolean => columnOf(band.items[0]!) === 0;
+  const opensRow = (band: Band): boolean => columnOf(band.lines[0]!) === 0;
   const ruleLevels = rulesAcross(rules, x);
   const isRuledOff = (band: Band, above: Band): boolean =>
     ruleLevels.some((y) => y > above.bottom && y < band.top);
@@ -96,20 +107,42 @@ export function gridOf(candidates: Band[], rules: Box[], x: number): { grid: Gri
   const isSetOff = (band: Band, above: Band): boolean =>
     gapAbove(band, above) > Math.max(tightest, size * 0.65) + size * 0.2;
 
-  // Rules or spacing mark the rows if they part most of them. Otherwise each first cell starts one.
-  const partsRows = (rows: Band[][]): boolean =>
-    rows.length >= 2 && rows.every((row) => row.filter(opensRow).length <= (rows.length > 3 ? 4 : 2));
+  const isRuled = splitWhere(bands, isRuledOff).length >= 3;
+  const isFullRow = (band: Band): boolean => opensRow(band) && band.lines.length > 1;
+  const secondColumn = boundsOf([
+    ...linesOf(bands).filter((line) => columnOf(line) > 0),
+    bands[0]!.lines.at(-1)!,
+  ]).left;
+  const hasOneFirstCell = (row: Band[]): boolean => {
+    const cell = row.filter(opensRow).map((band) => band.lines[0]!);
+    return (
+      cell.length <= 5 &&
+      cell.slice(1).every((line, i) => cell[i]!.right + firstWordWidth(line) + size * 2 > secondColumn)
+    );
+  };
+
+  // Rules or spacing mark the rows if they part them all. Otherwise each first cell starts one.
   const rows =
-    [splitWhere(bands, isRuledOff), splitWhere(bands, isSetOff)].find(partsRows) ??
-    splitWhere(bands, (band, above) => opensRow(band) && (band.items.length > 1 || isSetOff(band, above)));
+    [
+      ...(isRuled
+        ? [
+            splitWhere(
+              bands,
+              (band, above) => isRuledOff(band, above) || (isFullRow(band) && isSetOff(band, above)),
+            ),
+          ]
+        : []),
+      splitWhere(bands, isSetOff),
+    ].find((parts) => parts.length >= 3 && parts.every(hasOneFirstCell)) ??
+    splitWhere(bands, (band, above) => isFullRow(band) || (opensRow(band) && isSetOff(band, above)));
 
   const grid: Grid = [];
   for (const row of rows) {
     if (grid.length === 0 || row.some(opensRow)) grid.push(edges.map(() => []));
-    const items = row.flatMap((band) =>
-      [...band.items].sort((a, b) => Math.round((middleOf(a) - middleOf(b)) / size)),
+    const lines = row.flatMap((band) =>
+      [...band.lines].sort((a, b) => Math.round((middleOf(a) - middleOf(b)) / size)),
     );
-    for (const item of items) grid.at(-1)![columnOf(item)]!.push(item);
+    for (const line of lines) grid.at(-1)![columnOf(line)]!.push(line);
   }
   return { grid, bandCount };
 }

@@ -1,0 +1,29 @@
+import type { Face } from '../page';
+import { LOST_SIGN, UNMAPPED } from '../text';
+
+const pairUp = (codes: string, signs: string): Map<string, string> =>
+  new Map([...codes].map((code, index) => [code, signs[index]!]));
+
+/** Office files give the Symbol font's codes moved up by 0xF000. Its digits and most punctuation are ASCII. */
+const SYMBOL = pairUp(
+  'abcdefghiklmnpqrstwxyzDFGLPQSW£³¹»´¸±®¬«ÞÛÎÏÇÈÌÍ¥¶Öå"$°×·-',
+  'αβχδεφγηικλμνπθρστωξψζΔΦΓΛΠΘΣΩ≤≥≠≈×÷±→←↔⇒⇔∈∉∩∪⊂⊆∞∂√∑∀∃°⋅•−',
+);
+const SYMBOL_AS_ASCII = /[ !#%&(-,./0-9:-?[\]{|}]/;
+const WINGDINGS = pairUp('ßàçèðó', '←→←→⇒⇔');
+const MSAM = pairUp('6>,', '≤≥≜');
+const TALL_SIGN_FONT = /CMEX|Extension|[tp]xex|MTEX/i;
+
+/** The signs that a symbol font shows, where the PDF gives only the font's own codes for them. */
+export function readSigns(drawn: string, font: string, face: Face): string {
+  if (face !== 'math' && face !== 'dingbat') return drawn;
+  if (TALL_SIGN_FONT.test(font)) return LOST_SIGN;
+  const text = drawn.replace(/[\uF020-\uF0FF]/g, (glyph) => {
+    const code = String.fromCharCode(glyph.charCodeAt(0) - 0xf000);
+    if (face === 'dingbat') return code;
+    return SYMBOL.get(code) ?? (SYMBOL_AS_ASCII.test(code) ? code : LOST_SIGN);
+  });
+  if (face === 'math') return text.replace(UNMAPPED, LOST_SIGN);
+  const known = /MSAM/.test(font) ? MSAM : WINGDINGS;
+  return text.replace(/\S/gu, (code) => known.get(code) ?? (/[←-⇿≤≥⩽⩾]/.test(code) ? code : '•'));
+}
