@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createLocalModel } from '../../src/logic/ai/localModel';
 import { choosePassages, MAX_PASSAGES } from '../../src/logic/ai/passages';
 import { questionRequest, summaryRequest } from '../../src/logic/ai/prompts';

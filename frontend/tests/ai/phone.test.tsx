@@ -30,8 +30,8 @@ jest.mock('../../../node_modules/expo-file-system/src/ExpoFileSystem', () => ({
   },
 }));
 jest.mock('expo-file-system', () => ({
-  ...require('../../../node_modules/expo-file-system/src/NetworkTasks'),
-  ...require('../../../node_modules/expo-file-system/src/File'),
+  ...jest.requireActual('../../../node_modules/expo-file-system/src/NetworkTasks'),
+  ...jest.requireMock('../../../node_modules/expo-file-system/src/File'),
   Paths: { document: 'file:///files' },
 }));
 
