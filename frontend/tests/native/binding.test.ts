@@ -97,3 +97,11 @@ test('Kotlin knows every surface and every settings page', () => {
   );
   expect(captures(sources['Launcher.kt'], /"(\w+)" -> /g)).toEqual(literalsIn(aliases.get('SettingsPage')));
 });
+
+test('each window asks for the component that is registered for its surface', () => {
+  const start = readFileSync(path.join(MODULE, '../../src/start/start.tsx'), 'utf8');
+  const pairs = (text, pattern) => sorted([...text.matchAll(pattern)].map((match) => match.slice(1).join()));
+  const asked = pairs(sources['Overlay.kt'], /add\("(\w+)", next\.(\w+)/g);
+  expect(asked).toHaveLength(3);
+  expect(asked).toEqual(pairs(start, /registerSurface\('(\w+)', '(\w+)'/g));
+});
