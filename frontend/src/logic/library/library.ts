@@ -1,12 +1,13 @@
 import type { Checkpoint } from '../common/checkpoint';
-import type { Subscribe } from '../common/emitter';
+import type { Observable } from '../common/observable';
 import type { Card, CardText, Deck, DraftDeck } from './model';
 
 export type DeckWorkload = { deckId: string; due: number; unseen: number };
 
 /** The user's decks and cards. Every change is saved whole or not at all. */
 export interface Library {
-  decks(): Promise<Deck[]>;
+  /** In the order made. Set anew after every change to decks or cards. */
+  decks: Observable<Deck[]>;
   workload(now: number): Promise<DeckWorkload[]>;
   addDeck(draft: DraftDeck, checkpoint?: Checkpoint): Promise<Deck>;
   renameDeck(deckId: string, name: string): Promise<void>;
@@ -21,7 +22,6 @@ export interface Library {
   /** Rewrites a language deck's cards by meaning. Progress, edited cards and deletions stay. */
   reviseDeck(deckId: string, revised: DraftDeck): Promise<void>;
   clearReviews(): Promise<void>;
-  onChange: Subscribe<void>;
 }
 
 /** Picture files, in one folder per deck. A path is relative: "deck id/name". */

@@ -1,0 +1,153 @@
+import { createObservable, type Observable } from '../common/observable';
+import type { ReportProblem } from '../common/problems';
+import type { Deck } from '../library/model';
+import { pickCard, type StudyStore } from '../scheduling/pick';
+import type { Settings } from '../settings/settings';
+import { step, type BreakEvent, type Effect } from './engine';
+import { PermissionRevoked, type Clock, type ForegroundWatcher, type OverlayHost } from './ports';
+import { progressOf, restore, sameStage, type Progress } from './progress';
+import { asSlide, sceneOf, type Scene } from './scene';
+import { isCounting, isCowVisible, type BreakState } from './state';
+
+export type LoopParts = {
+  watcher: ForegroundWatcher;
+  overlay: OverlayHost;
+  clock: Clock;
+  settings: Observable<Settings>;
+  decks: Observable<Deck[]>;
+  study: StudyStore;
+  savedProgress: Progress;
+  saveProgress: (progress: Progress) => Promise<void>;
+  reportProblem: ReportProblem;
+};
+
+export type BreakLoop = { progress: Observable<Progress>; resetCounter(): void; stop(): void };
+
+const SAVE_EVERY_SEC = 5;
+
+/** Feeds events to the engine and carries out what it decides. It holds no timer and never waits for storage. */
+export function startBreakLoop(parts: LoopParts): BreakLoop {
+  const { watcher, overlay, clock, settings, decks, study, reportProblem } = parts;
+  let state = restore(parts.savedProgress, settings.get(), decks.get(), clock.uptime());
+  let saved = parts.savedProgress;
+  let presented: BreakState | null = null;
+  let isTicking = false;
+  let isStopped = false;
+  const progress = createObservable(progressOf(state));
+  const queue: BreakEvent[] = [];
+
+  // An event raised while another is handled waits its turn.
+  function dispatch(event: BreakEvent): void {
+    if (isStopped || queue.push(event) > 1) return;
+    for (let next = queue[0]; next; queue.shift(), next = queue[0]) {
+      try {
+        handle(next);
+      } catch (error) {
+        giveUpOverlay(next, error);
+      }
+    }
+  }
+
+  function handle(event: BreakEvent): void {
+    const result = step(state, event, { now: clock.now(), uptime: clock.uptime() });
+    state = result.state;
+    result.effects.forEach(carryOut);
+    keepProgress();
+    const needsTicks = isCounting(state) || isCowVisible(state);
+    if (needsTicks !== isTicking) watcher.setTicking((isTicking = needsTicks));
+
+    if (event.type === 'overlayLost') {
+      // Showing again waits for the next event, so that a window which keeps failing cannot spin.
+      presented = null;
+      if ('error' in event && !(event.error instanceof PermissionRevoked))
+        reportProblem('The break could not be shown.', event.error);
+    } else if (!presented || !looksAlike(presented, state)) {
+      presented = state;
+      present(
+        overlay,
+        sceneOf(state),
+        result.effects.some((effect) => effect.type === 'moo'),
+      );
+    }
+  }
+
+  function giveUpOverlay(cause: BreakEvent, error: unknown): void {
+    overlay.dismiss();
+    overlay.hideCow();
+    if (cause.type !== 'overlayLost') queue.push({ type: 'overlayLost', error });
+  }
+
+  function carryOut(effect: Effect): void {
+    if (effect.type === 'openApp') overlay.openApp();
+    if (effect.type === 'saveReview') {
+      study
+        .saveReview(effect.card, effect.review)
+        .catch((error) => reportProblem('A review could not be saved, so that card will come again.', error));
+    }
+    if (effect.type === 'pick') {
+      void pickCard(study, effect.decks, effect.round, effect.askedAt.now)
+        .catch((error) => {
+          reportProblem('The next card could not be loaded.', error);
+          return null;
+        })
+        .then((picked) => dispatch({ type: 'picked', picked, askedAt: effect.askedAt }));
+    }
+  }
+
+  function keepProgress(): void {
+    const latest = progressOf(state);
+    const differs = (other: Progress, seconds: number): boolean =>
+      !sameStage(latest, other) || Math.abs(latest.accumulatedSec - other.accumulatedSec) >= seconds;
+    if (differs(saved, isCounting(state) ? SAVE_EVERY_SEC : 1)) {
+      saved = latest;
+      parts
+        .saveProgress(latest)
+        .catch((error) => reportProblem('The time to the next break could not be saved.', error));
+    }
+    if (differs(progress.get(), 1)) progress.set(latest);
+  }
+
+  function applySettings(latest: Settings): void {
+    const watched = latest.paused ? [] : latest.watchedApps.filter((app) => app.enabled);
+    dispatch({ type: 'settingsChanged', settings: latest });
+    watcher.watch(watched.map((app) => app.packageId));
+  }
+
+  const removals = [
+    overlay.subscribe(dispatch),
+    settings.subscribe(applySettings),
+    decks.subscribe((latest) => dispatch({ type: 'libraryChanged', decks: latest })),
+    watcher.subscribe(dispatch),
+  ];
+  applySettings(settings.get());
+
+  return {
+    progress,
+    resetCounter: () => dispatch({ type: 'counterReset' }),
+    stop: () => {
+      dispatch({ type: 'display', usable: false });
+      isStopped = true;
+      removals.forEach((remove) => remove());
+    },
+  };
+}
+
+/** Most ticks change none of these, and then cost the overlay nothing. */
+const looksAlike = (a: BreakState, b: BreakState): boolean =>
+  a.phase === b.phase &&
+  a.upcoming === b.upcoming &&
+  a.surroundings === b.surroundings &&
+  a.settings === b.settings &&
+  a.decks === b.decks;
+
+function present(overlay: OverlayHost, { cow, current, previous, next }: Scene, moo: boolean): void {
+  if (current) {
+    const { card, n, total, key, rating } = current;
+    overlay.showCard(card, n, total, { key, rating, previous, next });
+  } else {
+    overlay.dismiss();
+    overlay.prepareCard(asSlide(next));
+  }
+  if (cow) overlay.showCow(moo, cow);
+  else overlay.hideCow();
+}

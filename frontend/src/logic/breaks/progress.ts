@@ -1,0 +1,59 @@
+import type { Deck } from '../library/model';
+import type { Settings } from '../settings/settings';
+import { leaveSitting } from './moves';
+import { cardsDone } from './sitting';
+import { isRunning, type BreakState, type Phase } from './state';
+
+/** The part of the state that survives a kill. */
+export type Progress = {
+  status: Phase['status'];
+  accumulatedSec: number;
+  cardsShown: number;
+  mooed: boolean;
+  startedAt: number | null;
+};
+
+export const NO_PROGRESS: Progress = {
+  status: 'counting',
+  accumulatedSec: 0,
+  cardsShown: 0,
+  mooed: false,
+  startedAt: null,
+};
+
+export function progressOf({ phase, countedMs }: BreakState): Progress {
+  const accumulatedSec = Math.floor(countedMs / 1000);
+  if (phase.status === 'counting') return { ...NO_PROGRESS, accumulatedSec };
+  const cardsShown = isRunning(phase) ? cardsDone(phase.sitting) : phase.done;
+  const { mooed, startedAt } = phase.due;
+  return { status: phase.status, accumulatedSec, cardsShown, mooed, startedAt };
+}
+
+export const sameStage = (a: Progress, b: Progress): boolean =>
+  a.status === b.status && a.cardsShown === b.cardsShown && a.mooed === b.mooed;
+
+/** The state of a process that has just started. A break that was running is put off. */
+export function restore(saved: Progress, settings: Settings, decks: Deck[], uptime: number): BreakState {
+  const counting: BreakState = {
+    settings,
+    decks: decks.filter((deck) => deck.inSession),
+    surroundings: {
+      packageId: null,
+      screen: 'other',
+      keyboardUp: false,
+      displayUsable: false,
+      permitted: false,
+      overlayBroken: false,
+    },
+    phase: { status: 'counting' },
+    countedMs: saved.accumulatedSec * 1000,
+    uptime,
+    fingerDown: false,
+    upcoming: null,
+    pickAskedAt: null,
+  };
+  if (saved.status === 'counting') return counting;
+  const due = { mooed: saved.mooed, closedAt: null, startedAt: saved.startedAt };
+  if (saved.status !== 'cowShown') return leaveSitting(counting, due, saved.cardsShown);
+  return { ...counting, phase: { status: 'cowShown', due, done: saved.cardsShown, pressedAt: null } };
+}

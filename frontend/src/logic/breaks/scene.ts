@@ -1,0 +1,55 @@
+import { isLastCard, sittingTotal } from './moves';
+import type { CowLook, Neighbour, Slide } from './ports';
+import { currentNumber, movedBack, nextShowing, type Showing } from './sitting';
+import {
+  isArmed,
+  isCowVisible,
+  isRunning,
+  sessionCardCount,
+  watchedAppOnTop,
+  type BreakState,
+  type Running,
+  type Waiting,
+} from './state';
+
+/** What the overlay should show. With no `current`, `next` is the card that would start the break. */
+export type Scene = { cow: CowLook | null; current: Slide | null; previous: Neighbour; next: Neighbour };
+
+export const EMPTY_SCENE: Scene = { cow: null, current: null, previous: null, next: null };
+
+export function sceneOf(state: BreakState): Scene {
+  const { phase } = state;
+  if (phase.status === 'counting' || !isCowVisible(state)) return EMPTY_SCENE;
+  return isRunning(phase) ? sittingScene(state, phase) : waitingScene(state, phase);
+}
+
+function slideOf({ card, rating }: Pick<Showing, 'card' | 'rating'>, n: number, total: number | null): Slide {
+  return { key: `${n}:${card.id}`, card, n, total, rating };
+}
+
+function waitingScene(state: BreakState, waiting: Waiting): Scene {
+  if (sessionCardCount(state) === 0) return { ...EMPTY_SCENE, cow: { mood: 'addDeck', catcher: null } };
+  const card = state.upcoming?.picked?.card;
+  const armed = isArmed(state.settings, waiting);
+  const catcher = watchedAppOnTop(state)?.kind === 'videoFeed' ? 'feed' : 'strip';
+  return {
+    ...EMPTY_SCENE,
+    cow: { mood: armed ? 'ready' : 'resting', catcher: armed && card ? catcher : null },
+    next: card ? slideOf({ card, rating: null }, waiting.done + 1, sittingTotal(state, waiting)) : null,
+  };
+}
+
+function sittingScene(state: BreakState, running: Running): Scene {
+  const { sitting, total } = running;
+  const n = currentNumber(sitting);
+  const back = movedBack(sitting);
+  const next = nextShowing(sitting, state.upcoming?.picked ?? null);
+  return {
+    cow: { mood: running.status === 'extended' ? 'extended' : 'studying', catcher: null },
+    current: slideOf(sitting.current, n, total),
+    previous: sitting.behind.length === 0 ? 'app' : back && slideOf(back.current, n - 1, total),
+    next: isLastCard(state, running) ? 'app' : next && slideOf(next, n + 1, total),
+  };
+}
+
+export const asSlide = (neighbour: Neighbour): Slide | null => (neighbour === 'app' ? null : neighbour);

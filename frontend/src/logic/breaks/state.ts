@@ -1,0 +1,84 @@
+import type { Deck } from '../library/model';
+import type { PickedCard } from '../scheduling/pick';
+import type { Settings, WatchedApp } from '../settings/settings';
+import type { ScreenKind } from './ports';
+import type { Sitting } from './sitting';
+
+/** Wall time and monotonic time, in ms. */
+export type Moment = { now: number; uptime: number };
+
+export type Surroundings = {
+  packageId: string | null;
+  screen: ScreenKind;
+  keyboardUp: boolean;
+  displayUsable: boolean;
+  permitted: boolean;
+  /** Drawing failed here, so it is not tried again until another app comes up. */
+  overlayBroken: boolean;
+};
+
+/** What lasts through all the sittings of one break. `closedAt` is an uptime, `startedAt` a wall time. */
+export type DueBreak = { mooed: boolean; closedAt: number | null; startedAt: number | null };
+
+export type Waiting = { status: 'cowShown'; due: DueBreak; done: number; pressedAt: number | null };
+
+export type Running =
+  | { status: 'inBreak'; due: DueBreak; sitting: Sitting; total: number }
+  | { status: 'extended'; due: DueBreak; sitting: Sitting; total: null };
+
+export type Phase = { status: 'counting' } | Waiting | Running;
+
+/** The card loaded ahead of the finger. `picked` is null when none could be had. */
+export type Upcoming = { picked: PickedCard | null; askedAt: Moment };
+
+export type BreakState = {
+  settings: Settings;
+  /** The decks in the session. */
+  decks: Deck[];
+  surroundings: Surroundings;
+  phase: Phase;
+  countedMs: number;
+  /** The uptime of the last event. */
+  uptime: number;
+  fingerDown: boolean;
+  upcoming: Upcoming | null;
+  /** Identifies the pick under way, so that the answer to a dropped one is ignored. */
+  pickAskedAt: Moment | null;
+};
+
+export const isRunning = (phase: Phase): phase is Running =>
+  phase.status === 'inBreak' || phase.status === 'extended';
+
+export const intervalMs = (settings: Settings): number => settings.intervalMin * 60_000;
+
+export const sessionCardCount = (state: BreakState): number =>
+  state.decks.reduce((count, deck) => count + deck.cardCount, 0);
+
+export const cardsHeld = (state: BreakState): number =>
+  Math.min(state.settings.breakSize, sessionCardCount(state));
+
+export const watchedAppOnTop = ({ settings, surroundings }: BreakState): WatchedApp | undefined =>
+  settings.watchedApps.find((app) => app.enabled && app.packageId === surroundings.packageId);
+
+function isWatchedScreen(state: BreakState): boolean {
+  const { permitted, displayUsable, screen, keyboardUp } = state.surroundings;
+  if (state.settings.paused || !permitted || !displayUsable) return false;
+  const kind = watchedAppOnTop(state)?.kind;
+  return kind === 'other' || (kind === 'videoFeed' && screen === 'video' && !keyboardUp);
+}
+
+export const isCounting = (state: BreakState): boolean =>
+  state.phase.status === 'counting' && isWatchedScreen(state);
+
+export const isCowVisible = (state: BreakState): boolean =>
+  state.phase.status !== 'counting' &&
+  !state.surroundings.keyboardUp &&
+  !state.surroundings.overlayBroken &&
+  isWatchedScreen(state);
+
+/** Whether a swipe may start the break, as the mode and the close button allow. */
+export const isArmed = (settings: Settings, waiting: Waiting): boolean =>
+  waiting.pressedAt !== null || (settings.mode === 'swipe' && waiting.due.closedAt === null);
+
+export const withoutUpcoming = (state: BreakState): BreakState =>
+  state.upcoming || state.pickAskedAt ? { ...state, upcoming: null, pickAskedAt: null } : state;

@@ -1,0 +1,2 @@
+/** Tells the user, on Home, of a failure that happened with no screen to show it. */
+export type ReportProblem = (whatFailed: string, error: unknown) => void;

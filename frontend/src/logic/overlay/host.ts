@@ -1,0 +1,163 @@
+import { PermissionRevoked, type OverlayEvent, type OverlayHost, type Slide } from '../breaks/ports';
+import { asSlide, EMPTY_SCENE, type Scene } from '../breaks/scene';
+import { createEmitter } from '../common/emitter';
+import { createObservable, type Observable } from '../common/observable';
+import type { Device, Screen, Snapshot, WindowLayout } from '../watching/device';
+import { catcherFrame, cowFrame, stageFrame } from './frames';
+
+export type OverlayView = Scene & {
+  mooing: boolean;
+  /** The card that a swipe out of the break is still carrying off the screen. */
+  departing: { slide: Slide; direction: 1 | -1 } | null;
+  screen: Screen;
+};
+
+/** What the three surfaces read and call. */
+export type OverlayControls = {
+  view: Observable<OverlayView>;
+  send(event: OverlayEvent): void;
+  /** Shows the stage for a drag that has not started the break yet. */
+  lift(): void;
+  /** The cards have come to rest. */
+  settle(): void;
+  /** A touch on the catcher was meant for the app beneath; lets the retry land. */
+  stepAside(): void;
+  /** A surface has just mounted and needs frames. */
+  wake(): void;
+};
+
+const MOO_MS = 1500;
+const DRAW_MS = 1000;
+const STEP_ASIDE_MS = 3000;
+const NO_SCREEN: Screen = { width: 0, height: 0, insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+
+/** Turns the loop's calls into what the surfaces draw and where their windows are. Ticks drive its deadlines. */
+export function createOverlayHost(device: Device): OverlayHost & OverlayControls {
+  const events = createEmitter<OverlayEvent>();
+  const view = createObservable<OverlayView>({
+    ...EMPTY_SCENE,
+    mooing: false,
+    departing: null,
+    screen: NO_SCREEN,
+  });
+  const until = { moo: 0, draw: 0, departure: 0, aside: 0 };
+  let snapshot: Snapshot | null = null;
+  let isLifted = false;
+  let swipeDirection: 1 | -1 | null = null;
+  let catcherKind: 'feed' | 'strip' = 'feed';
+
+  const placeWindows = onChange<WindowLayout | null>(null, (layout) => device.placeWindows(layout));
+  const keepDrawing = onChange<boolean>(false, (on) => device.keepDrawing(on));
+  const holdAudioFocus = onChange<boolean>(false, (on) => device.holdAudioFocus(on));
+
+  function syncDevice(): void {
+    const { cow, current, departing, screen } = view.get();
+    const now = device.uptimeMs();
+    const isStageShown = !!current || !!departing || isLifted;
+    const isPresent = !!cow || isStageShown;
+    catcherKind = cow?.catcher ?? catcherKind;
+    keepDrawing(isStageShown || (isPresent && now < until.draw));
+    holdAudioFocus(!!current);
+    const layout: WindowLayout = {
+      stage: { frame: stageFrame(screen), shown: isStageShown },
+      catcher: {
+        frame: catcherFrame(screen, catcherKind),
+        shown: !!cow?.catcher && !departing && now >= until.aside,
+      },
+      cow: { frame: cowFrame(screen, cow?.mood), shown: !!cow },
+    };
+    placeWindows(isPresent ? layout : null);
+  }
+
+  function update(changes: Partial<OverlayView>): void {
+    const next = { ...view.get(), ...changes };
+    if (appearance(next) === appearance(view.get())) return;
+    until.draw = device.uptimeMs() + DRAW_MS;
+    if (!next.cow || !asSlide(next.next)) isLifted = false;
+    view.set(next);
+    syncDevice();
+  }
+
+  function requirePermission(): void {
+    if (!snapshot?.overlayAllowed) throw new PermissionRevoked();
+  }
+
+  function settle(): void {
+    isLifted = false;
+    update({ departing: null });
+    syncDevice();
+  }
+
+  device.subscribe((event) => {
+    if (event.type === 'snapshot') {
+      snapshot = event.snapshot;
+      update({ screen: snapshot.screen });
+    } else if (event.type === 'windowsRemoved') {
+      update({ ...EMPTY_SCENE, departing: null, mooing: false });
+      events.emit({ type: 'overlayLost' });
+    } else if (event.type === 'tick') {
+      const { mooing, departing } = view.get();
+      if (mooing && device.uptimeMs() >= until.moo) update({ mooing: false });
+      // No window waits for an animation that has stopped.
+      if (departing && device.uptimeMs() >= until.departure) settle();
+      syncDevice();
+    }
+  });
+
+  return {
+    view,
+    settle,
+    subscribe: events.subscribe,
+    openApp: () => device.openOwnApp(),
+    showCow(sound, look) {
+      requirePermission();
+      if (sound) until.moo = device.uptimeMs() + MOO_MS;
+      update({ cow: look, mooing: sound || view.get().mooing });
+      if (sound && !snapshot?.silenced && !snapshot?.inCall) device.moo();
+    },
+    hideCow: () => update({ cow: null, mooing: false }),
+    showCard(card, n, total, { key, rating, previous, next }) {
+      requirePermission();
+      update({ current: { key, card, n, total, rating }, previous, next, departing: null });
+    },
+    prepareCard: (next) => update({ next }),
+    dismiss() {
+      const { current } = view.get();
+      if (!current) return;
+      until.departure = device.uptimeMs() + DRAW_MS;
+      const departing = swipeDirection && { slide: current, direction: swipeDirection };
+      update({ current: null, previous: null, next: null, departing });
+    },
+    send(event) {
+      if (event.type === 'swipeUp' || event.type === 'swipeDown')
+        swipeDirection = event.type === 'swipeUp' ? 1 : -1;
+      events.emit(event);
+      swipeDirection = null;
+    },
+    lift() {
+      isLifted = true;
+      syncDevice();
+    },
+    stepAside() {
+      until.aside = device.uptimeMs() + STEP_ASIDE_MS;
+      syncDevice();
+    },
+    wake() {
+      until.draw = device.uptimeMs() + DRAW_MS;
+      syncDevice();
+    },
+  };
+}
+
+/** A card is known by its slide's key, so loading the same card again draws nothing. */
+const appearance = (view: OverlayView): string =>
+  JSON.stringify(view, (name, value: unknown) => (name === 'card' ? undefined : value));
+
+function onChange<Value>(initial: Value, apply: (value: Value) => void): (value: Value) => void {
+  let last = JSON.stringify(initial);
+  return (value) => {
+    if (JSON.stringify(value) === last) return;
+    last = JSON.stringify(value);
+    apply(value);
+  };
+}

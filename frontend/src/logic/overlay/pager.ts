@@ -1,0 +1,120 @@
+import { asSlide } from '../breaks/scene';
+import type { Surface } from '../watching/device';
+import type { OverlayControls, OverlayView } from './host';
+
+/** Where the cards are, in pages: at position n, card n fills the stage. */
+export interface Motion {
+  position(): number;
+  /** Also stops a glide, whose `done` is then never called. */
+  jumpTo(position: number): void;
+  glideTo(position: number, done: () => void): void;
+}
+
+/** Follows one finger at a time, on any surface. Distances are in dp and speeds in dp a second; up is negative. */
+export type Pager = {
+  touch(surface: Surface, y: number): void;
+  drag(surface: Surface, y: number): void;
+  /** `velocity` is null when the system cancelled the gesture. */
+  release(surface: Surface, velocity: number | null): void;
+  /** A whole swipe at once, for a screen reader. */
+  swipe(direction: 'swipeUp' | 'swipeDown'): void;
+};
+
+const COMMIT_SHARE = 0.22;
+const FLICK_SPEED = 500;
+const FLICK_DISTANCE = 30;
+/** How much of the finger's movement the card follows where a swipe leads nowhere. */
+const RESISTANCE = 0.15;
+
+type Finger = { surface: Surface; startY: number; distance: number; from: number | null };
+
+function restingPosition({ current, departing, next }: OverlayView): number {
+  if (departing) return departing.slide.n + departing.direction;
+  return current?.n ?? (asSlide(next)?.n ?? 1) - 1;
+}
+
+/** What a finger has hold of; when this changes under it, its drag is over. */
+const grip = ({ cow, current, next }: OverlayView): string | undefined =>
+  cow ? (current ?? asSlide(next))?.key.concat(current ? '' : ' waiting') : undefined;
+
+export function createPager(overlay: OverlayControls, motion: Motion, onCommit: () => void): Pager {
+  let finger: Finger | null = null;
+  let seen = overlay.view.get();
+
+  const comeToRest = (): void => motion.glideTo(restingPosition(overlay.view.get()), overlay.settle);
+
+  function leadsSomewhere(distance: number): boolean {
+    const { cow, current, previous, next, departing } = overlay.view.get();
+    if (current) return (distance < 0 ? next : previous) !== null;
+    return distance < 0 && cow?.mood === 'ready' && next !== null && !departing;
+  }
+
+  function swipe(type: 'swipeUp' | 'swipeDown'): void {
+    if (!leadsSomewhere(type === 'swipeUp' ? -1 : 1)) return;
+    overlay.send({ type });
+    onCommit();
+  }
+
+  overlay.view.subscribe((view) => {
+    const before = seen;
+    seen = view;
+    const dropped = grip(before) === grip(view) ? null : finger;
+    if (dropped) finger = null;
+
+    const target = restingPosition(view);
+    if (view.current || view.departing) {
+      if (!before.current && Math.abs(motion.position() - target) > 1) motion.jumpTo(target - 1);
+      if (target !== restingPosition(before) || dropped) comeToRest();
+    } else if (before.current || target !== restingPosition(before) || dropped) {
+      motion.jumpTo(target);
+      overlay.settle();
+    }
+    if (dropped) overlay.send({ type: 'finger', down: false });
+  });
+
+  return {
+    swipe,
+    touch(surface, y) {
+      if (finger && finger.surface !== surface) return;
+      // Said first, since the loop's answer may change what there is to hold.
+      overlay.send({ type: 'finger', down: true });
+      if (surface === 'cow') overlay.send({ type: 'cowPressed' });
+      finger = { surface, startY: y, distance: 0, from: null };
+    },
+    drag(surface, y) {
+      if (finger?.surface !== surface) return;
+      const view = overlay.view.get();
+      const distance = (finger.distance = y - finger.startY);
+      const isFree = leadsSomewhere(distance);
+      if (finger.from === null) {
+        if (!view.current && !isFree) return;
+        finger.from = motion.position();
+        if (!view.current) overlay.lift();
+      }
+      const rest = restingPosition(view);
+      const position = finger.from - (distance * (isFree ? 1 : RESISTANCE)) / view.screen.height;
+      motion.jumpTo(Math.min(rest + 1, Math.max(rest - 1, position)));
+    },
+    release(surface, velocity) {
+      if (finger?.surface !== surface) return;
+      const { distance, from } = finger;
+      finger = null;
+      if (from !== null) {
+        if (commits(distance, velocity, overlay.view.get().screen.height))
+          swipe(distance < 0 ? 'swipeUp' : 'swipeDown');
+        comeToRest();
+      } else if (surface === 'catcher') {
+        overlay.stepAside();
+      }
+      overlay.send({ type: 'finger', down: false });
+    },
+  };
+}
+
+function commits(distance: number, velocity: number | null, height: number): boolean {
+  if (velocity === null) return false;
+  const speedOnward = velocity * Math.sign(distance);
+  if (speedOnward >= FLICK_SPEED) return Math.abs(distance) >= FLICK_DISTANCE;
+  // A flick the other way takes a long drag back.
+  return speedOnward > -FLICK_SPEED && Math.abs(distance) >= height * COMMIT_SHARE;
+}

@@ -1,0 +1,51 @@
+import type { Card, Deck } from '../library/model';
+import type { Review } from './review';
+
+export type StudyCard = { card: Card; review: Review | null };
+
+/** `opensRound` marks a card picked after every card of the session was shown. */
+export type PickedCard = StudyCard & { opensRound: boolean };
+
+export type SessionDeck = Pick<Deck, 'id' | 'seq'>;
+
+/** `skip` lists cards by `seq`. */
+export interface StudyStore {
+  /** The `seq` of the deck whose card was done last, or 0. */
+  lastTurn(): Promise<number>;
+  /** The deck's earliest due card, or else its first unseen one. */
+  waitingCard(deckId: string, skip: number[], now: number): Promise<StudyCard | null>;
+  /** The deck's reviewed card with the earliest due date. */
+  soonestCard(deckId: string, skip: number[]): Promise<StudyCard | null>;
+  /** Also passes the turn, unless it replaces the same showing's review. */
+  saveReview(card: Card, review: Review): Promise<void>;
+}
+
+/** Picks the card to follow `round`: the cards that this sitting has shown since it last ran out of them. */
+export async function pickCard(
+  store: StudyStore,
+  decks: SessionDeck[],
+  round: Card[],
+  now: number,
+): Promise<PickedCard | null> {
+  const justShown = round[round.length - 1];
+  const turn = decks.find((deck) => deck.id === justShown?.deckId)?.seq ?? (await store.lastTurn());
+  const inTurn = [...decks.filter((deck) => deck.seq > turn), ...decks.filter((deck) => deck.seq <= turn)];
+
+  async function firstBut(cards: Card[]): Promise<StudyCard | null> {
+    const skip = cards.map((card) => card.seq);
+    for (const deck of inTurn) {
+      const waiting = await store.waitingCard(deck.id, skip, now);
+      if (waiting) return waiting;
+    }
+    for (const deck of inTurn) {
+      const soonest = await store.soonestCard(deck.id, skip);
+      if (soonest) return soonest;
+    }
+    return null;
+  }
+
+  const unshown = await firstBut(round);
+  if (unshown) return { ...unshown, opensRound: false };
+  const repeated = justShown && ((await firstBut([justShown])) ?? (await firstBut([])));
+  return repeated ? { ...repeated, opensRound: true } : null;
+}

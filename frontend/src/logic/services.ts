@@ -1,0 +1,33 @@
+import type { LocalModel } from './ai/localModel';
+import type { ModelDownload } from './ai/modelDownload';
+import type { InstalledApps } from './breaks/ports';
+import type { Progress } from './breaks/progress';
+import type { DeckServer } from './common/deckServer';
+import type { Observable } from './common/observable';
+import type { ReportProblem } from './common/problems';
+import type { OpenSqlBytes } from './common/sql';
+import type { PickFile } from './importing/pickedFile';
+import type { Library } from './library/library';
+import type { SettingsStore } from './settings/settings';
+import type { SettingsPage } from './watching/device';
+import type { Health } from './watching/watcher';
+
+/** Everything that a screen may use. */
+export type Services = {
+  library: Library;
+  settings: SettingsStore;
+  progress: Observable<Progress>;
+  health: Observable<Health>;
+  problem: Observable<string | null>;
+  reportProblem: ReportProblem;
+  dismissProblem(): void;
+  installedApps: InstalledApps;
+  openSettings(page: SettingsPage): void;
+  resetProgress(): Promise<void>;
+  deleteAllData(): Promise<void>;
+  pickFile: PickFile;
+  openSqlBytes: OpenSqlBytes;
+  deckServer: DeckServer | null;
+  localModel: LocalModel;
+  modelDownload: ModelDownload;
+};
