@@ -1,0 +1,140 @@
+import uuid from 'react-native-uuid';
+import { unwatched, type Checkpoint } from '../src/logic/common/checkpoint';
+import { UserError } from '../src/logic/common/errors';
+import { createObservable } from '../src/logic/common/observable';
+import { lessonAfterEdit, tidied } from '../src/logic/library/editing';
+import type { Library, PictureStore } from '../src/logic/library/library';
+import type { Card, Deck, DraftCard, DraftDeck, DraftPicture } from '../src/logic/library/model';
+import { requireBothSides, requireDeckName } from '../src/logic/library/validation';
+import * as cards from './database/cards';
+import type { Database, Queries } from './database/database';
+import * as decks from './database/decks';
+import { deleteReviews, selectWorkload } from './database/reviews';
+
+const CARDS_PER_BATCH = 500;
+
+export type StoredLibrary = Library & {
+  /** Also clears what a kill in the middle of a save or a delete left behind. */
+  removeStrayPictures(): Promise<void>;
+  reload(): Promise<void>;
+};
+
+export async function openLibrary(
+  db: Database,
+  pictures: PictureStore,
+  now: () => number,
+): Promise<StoredLibrary> {
+  const deckList = createObservable(await decks.selectDecks(db));
+  const beingSaved = new Set<string>();
+
+  async function change(work: (queries: Queries) => Promise<void>): Promise<void> {
+    const changed = await db.transaction(async (queries) => {
+      await work(queries);
+      return decks.selectDecks(queries);
+    });
+    deckList.set(changed);
+  }
+
+  const removeStrayPictures = (): Promise<void> =>
+    pictures.keepOnly([...deckList.get().map((deck) => deck.id), ...beingSaved]);
+
+  function requireDeck(deckId: string): Deck {
+    const deck = deckList.get().find(({ id }) => id === deckId);
+    if (!deck) throw new UserError('This deck has been deleted.');
+    return deck;
+  }
+
+  async function requireCard(queries: Queries, cardId: string): Promise<Card> {
+    const card = await cards.selectCard(queries, cardId);
+    if (!card) throw new UserError('This card has been deleted.');
+    return card;
+  }
+
+  // Pictures are written first, so that no saved card ever points to a missing file.
+  async function addDeck(draft: DraftDeck, checkpoint: Checkpoint = unwatched): Promise<Deck> {
+    const name = requireDeckName(draft.name);
+    const id = uuid.v4();
+    const used = new Set(
+      draft.cards.flatMap((card) => [card.frontPicture ?? [], card.backPicture ?? []].flat()),
+    );
+    const paths = new Map<DraftPicture, string>();
+    const total = used.size + draft.cards.length;
+    beingSaved.add(id);
+    try {
+      for (const picture of used) {
+        await checkpoint(paths.size, total);
+        const path = `${id}/${paths.size}.${picture.extension.replace(/[^a-z0-9]/gi, '')}`;
+        await pictures.write(path, await picture.read());
+        paths.set(picture, path);
+      }
+      await change(async (queries) => {
+        await decks.insertDeck(queries, id, { ...draft, name }, now());
+        for (let start = 0; start < draft.cards.length; start += CARDS_PER_BATCH) {
+          await checkpoint(used.size + start, total);
+          const batch = draft.cards.slice(start, start + CARDS_PER_BATCH).map((card) => newCard(card, paths));
+          await cards.insertCards(queries, id, batch, now());
+        }
+      });
+      return requireDeck(id);
+    } catch (error) {
+      beingSaved.delete(id);
+      // The first error is the one to tell; the next start removes what is left.
+      await removeStrayPictures().catch(() => undefined);
+      throw error;
+    } finally {
+      beingSaved.delete(id);
+    }
+  }
+
+  return {
+    decks: deckList,
+    addDeck,
+    removeStrayPictures,
+    reload: async () => deckList.set(await decks.selectDecks(db)),
+    workload: (at) => selectWorkload(db, at),
+    cards: (deckId, page) => cards.selectCards(db, deckId, page),
+    card: (cardId) => cards.selectCard(db, cardId),
+    clearReviews: () => change(deleteReviews),
+    renameDeck: (deckId, name) =>
+      change((queries) => decks.updateDeck(queries, deckId, 'name', requireDeckName(name))),
+    setInSession: (deckId, inSession) =>
+      change((queries) => decks.updateDeck(queries, deckId, 'in_session', Number(inSession))),
+    deleteDeck: (deckId) => change((queries) => decks.deleteDeck(queries, deckId)).then(removeStrayPictures),
+    reviseDeck: (deckId, revised) =>
+      change(async (queries) => {
+        await cards.reviseCards(queries, deckId, revised.cards);
+        await decks.updateDeck(queries, deckId, 'content_version', revised.contentVersion ?? null);
+      }),
+    addCard: (deckId, typed) =>
+      change((queries) => {
+        const { front, back, example } = tidied(typed);
+        const card = newCard({ front, back, example: example ?? undefined }, new Map());
+        return cards.insertCards(queries, requireDeck(deckId).id, [card], now());
+      }),
+    editCard: (cardId, typed) =>
+      change(async (queries) => {
+        const card = await requireCard(queries, cardId);
+        const text = tidied(typed);
+        requireBothSides(text, { front: !!card.frontImagePath, back: !!card.backImagePath });
+        await cards.updateCard(queries, card, text, lessonAfterEdit(card, text));
+      }),
+    deleteCard: (cardId) =>
+      change(async (queries) => cards.deleteCard(queries, await requireCard(queries, cardId))),
+  };
+}
+
+function newCard(draft: DraftCard, paths: Map<DraftPicture, string>): cards.NewCard {
+  const pathOf = (picture?: DraftPicture): string | null => (picture && paths.get(picture)) ?? null;
+  requireBothSides(draft, { front: !!draft.frontPicture, back: !!draft.backPicture });
+  return {
+    id: uuid.v4(),
+    front: draft.front,
+    back: draft.back,
+    example: draft.example || null,
+    frontImagePath: pathOf(draft.frontPicture),
+    backImagePath: pathOf(draft.backPicture),
+    aiGenerated: draft.aiGenerated ?? false,
+    sourcePage: draft.sourcePage ?? null,
+    lesson: draft.lesson ?? null,
+  };
+}

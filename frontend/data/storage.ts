@@ -1,0 +1,91 @@
+import type { Progress } from '../src/logic/breaks/progress';
+import { explain } from '../src/logic/common/errors';
+import { createObservable, type Observable } from '../src/logic/common/observable';
+import type { ReportProblem } from '../src/logic/common/problems';
+import type { SqlConnection } from '../src/logic/common/sql';
+import type { Library, PictureStore } from '../src/logic/library/library';
+import type { StudyStore } from '../src/logic/scheduling/pick';
+import type { SettingsStore } from '../src/logic/settings/settings';
+import { openDatabase, type Database } from './database/database';
+import { createStudyStore } from './database/reviews';
+import { createFlags, type KeyValues } from './flags';
+import { openLibrary } from './library';
+import { openSettings } from './settings';
+
+export type StorageParts = {
+  connection: SqlConnection;
+  keyValues: KeyValues;
+  pictures: PictureStore;
+  apiLevel: number;
+  now: () => number;
+};
+
+export type Storage = {
+  database: Database;
+  library: Library;
+  study: StudyStore;
+  settings: SettingsStore;
+  savedProgress: Progress;
+  saveProgress: (progress: Progress) => Promise<void>;
+  /** The latest failure, kept until the user dismisses it. */
+  problem: Observable<string | null>;
+  reportProblem: ReportProblem;
+  dismissProblem: () => void;
+  wipe: () => Promise<void>;
+};
+
+const USER_TABLES = ['reviews', 'unseen', 'cards', 'decks', 'watched_apps', 'settings'];
+
+/** Opens everything that the app stores. A database that cannot be read is left as it is. */
+export async function openStorage({
+  connection,
+  keyValues,
+  pictures,
+  apiLevel,
+  now,
+}: StorageParts): Promise<Storage> {
+  const problem = createObservable<string | null>(null);
+  function setProblem(message: string | null): void {
+    if (message === problem.get()) return;
+    problem.set(message);
+    // If even this cannot be written, the message still shows for as long as the process lives.
+    flags.write('problem', message).catch(() => undefined);
+  }
+  const reportProblem: ReportProblem = (whatFailed, error) => setProblem(`${whatFailed} ${explain(error)}`);
+  const flags = createFlags(keyValues, reportProblem);
+  problem.set((await flags.read('problem')) ?? problem.get());
+
+  const database = await openDatabase(connection);
+  const [library, settings, savedProgress] = await Promise.all([
+    openLibrary(database, pictures, now),
+    openSettings(database, flags, apiLevel),
+    flags.read('breakState'),
+  ]);
+  library
+    .removeStrayPictures()
+    .catch((error) => reportProblem('Unused pictures could not be removed.', error));
+
+  return {
+    database,
+    library,
+    study: createStudyStore(database),
+    settings,
+    savedProgress,
+    saveProgress: (progress) => flags.write('breakState', progress),
+    problem,
+    reportProblem,
+    dismissProblem: () => setProblem(null),
+    async wipe() {
+      await database.transaction(async (queries) => {
+        for (const table of USER_TABLES) await queries.run(`DELETE FROM ${table}`);
+      });
+      await library.reload();
+      await library.removeStrayPictures();
+      // Deleted text stays readable in free pages and in the log until they are rewritten.
+      await database.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)');
+      await flags.clear();
+      problem.set(null);
+      await settings.reload();
+    },
+  };
+}
