@@ -1,0 +1,137 @@
+import type { Locator, Page } from '@playwright/test';
+
+type Point = { x: number; y: number };
+
+/** Uses the practice phone as a person would: by what it shows, with real drags. */
+export class Phone {
+  readonly cow: Locator;
+  readonly currentPage: Locator;
+  readonly front: Locator;
+  readonly back: Locator;
+
+  constructor(readonly page: Page) {
+    this.cow = page.getByTestId('cow-window').getByRole('button');
+    this.currentPage = page.getByTestId('stage-window').getByTestId('current-page');
+    this.front = this.currentPage.getByTestId('front');
+    this.back = this.currentPage.getByTestId('back');
+  }
+
+  button(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  text(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  press(name: string | RegExp): Promise<void> {
+    return this.button(name).click();
+  }
+
+  async toggle(name: string, isOn = true): Promise<void> {
+    await this.page.getByRole('switch', { name, exact: true, checked: !isOn }).click();
+    await this.page.getByRole('switch', { name, exact: true, checked: isOn }).waitFor();
+  }
+
+  async choose(name: string | RegExp): Promise<void> {
+    await this.page.getByRole('radio', { name }).click();
+    await this.page.getByRole('radio', { name, checked: true }).waitFor();
+  }
+
+  async tab(name: 'Home' | 'Decks' | 'Apps' | 'Settings'): Promise<void> {
+    await this.press('Open Swipe Study');
+    await this.page.getByRole('tab', { name }).click();
+  }
+
+  async open(app: string): Promise<void> {
+    await this.press('Launcher');
+    await this.press(app);
+  }
+
+  /** A fresh install, taken past the tutorial and the permissions to Home, with these apps watched. */
+  async setUp(apps: string[] = ['Reels']): Promise<void> {
+    await this.page.goto('/');
+    await this.press('Skip');
+    await this.grantPermissions();
+    await this.watch(apps);
+  }
+
+  async grantPermissions(): Promise<void> {
+    await this.page.getByRole('checkbox', { name: 'I agree' }).click();
+    await this.press('Open accessibility settings');
+    await this.toggle('Display over other apps');
+    await this.toggle('Accessibility service');
+    await this.press('Back to Swipe Study');
+    await this.press('Continue');
+  }
+
+  async watch(apps: string[]): Promise<void> {
+    await this.tab('Apps');
+    for (const app of apps) await this.toggle(app);
+    await this.tab('Home');
+  }
+
+  async paste(text: string, name = 'Words'): Promise<void> {
+    await this.tab('Decks');
+    await this.press('Paste text');
+    await this.page.getByRole('textbox').first().fill(text);
+    await this.saveDeck(name);
+  }
+
+  async saveDeck(name: string): Promise<void> {
+    await this.page.getByRole('textbox', { name: 'Deck name' }).fill(name);
+    await this.press(/^Save [\d,]+ cards?$/);
+    await this.page.getByRole('switch', { name: `${name} in the session` }).waitFor();
+  }
+
+  async meetCow(app = 'Reels'): Promise<void> {
+    await this.open(app);
+    await this.press('Skip to cow');
+    await this.cow.waitFor();
+  }
+
+  /** Opens a feed, waits for the cow and swipes the first card up. */
+  async startBreak(): Promise<void> {
+    await this.meetCow();
+    await this.page.getByTestId('catcher-window').waitFor();
+    await this.swipe();
+    await this.currentPage.waitFor();
+  }
+
+  /** A place on the display, as shares of its width and height. */
+  async point(x: number, y: number): Promise<Point> {
+    const box = await this.page.getByTestId('display').filter({ visible: true }).last().boundingBox();
+    if (!box) throw new Error('The display is not showing');
+    return { x: box.x + box.width * x, y: box.y + box.height * y };
+  }
+
+  async drag(from: Point, to: Point): Promise<void> {
+    await this.page.mouse.move(from.x, from.y);
+    await this.page.mouse.down();
+    await this.page.mouse.move(to.x, to.y, { steps: 8 });
+    await this.page.mouse.up();
+    await this.settle();
+  }
+
+  async swipe(direction: 'up' | 'down' = 'up'): Promise<void> {
+    const [low, high] = [await this.point(0.6, 0.72), await this.point(0.6, 0.28)];
+    await (direction === 'up' ? this.drag(low, high) : this.drag(high, low));
+  }
+
+  async flip(): Promise<void> {
+    await this.currentPage.getByRole('button', { name: 'Show answer' }).click();
+    await this.currentPage.getByText(/^Back/).waitFor();
+    await this.settle();
+  }
+
+  /** Waits until nothing has moved for several frames. */
+  async settle(): Promise<void> {
+    await this.page.evaluate(`new Promise((resolve) => {
+      let stillFrames = 0;
+      const observer = new MutationObserver(() => (stillFrames = 0));
+      observer.observe(document.body, { subtree: true, attributes: true, childList: true });
+      const frame = () => (++stillFrames < 6 ? requestAnimationFrame(frame) : resolve(observer.disconnect()));
+      frame();
+    })`);
+  }
+}

@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './e2e/support/chromium';
+
+const port = Number(process.env.PORT ?? 8091);
+const built = process.env.BUILD_DIR ?? '../dist';
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: `test-results/${port}`,
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: { width: 360, height: 640 },
+    launchOptions,
+    screenshot: 'only-on-failure',
+    actionTimeout: 20_000,
+  },
+  webServer: { command: `node ${built}/server.cjs --port ${port}`, port },
+});

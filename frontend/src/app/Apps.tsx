@@ -1,0 +1,76 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import Field from '../components/Field';
+import List from '../components/List';
+import Notice from '../components/Notice';
+import Row from '../components/Row';
+import Screen from '../components/Screen';
+import Toggle from '../components/Toggle';
+import { useJob } from '../components/useJob';
+import { useObservable } from '../components/useObservable';
+import { useServices } from '../components/useServices';
+import Words from '../components/Words';
+import type { InstalledApp } from '../logic/breaks/ports';
+import { feedOf, isFeed } from '../logic/watching/feeds';
+
+export default function Apps(): ReactElement {
+  const { installedApps, settings } = useServices();
+  const { watchedApps } = useObservable(settings);
+  const [apps, setApps] = useState<InstalledApp[] | null>(null);
+  const [search, setSearch] = useState('');
+  const { run, error } = useJob();
+
+  // Sorted on arrival only, so that a row does not jump away when it is switched.
+  useFocusEffect(
+    useCallback(() => {
+      const chosen = settings.get().watchedApps.filter((app) => app.enabled);
+      const rank = ({ packageId }: InstalledApp): number =>
+        isFeed(packageId) ? 0 : chosen.some((app) => app.packageId === packageId) ? 1 : 2;
+      void run(async () => {
+        const installed = await installedApps.list();
+        setApps([...installed].sort((a, b) => rank(a) - rank(b) || a.label.localeCompare(b.label)));
+      });
+    }, [installedApps, settings, run]),
+  );
+
+  const wanted = search.trim().toLowerCase();
+  const found = apps?.filter(({ label, packageId }) =>
+    `${label} ${feedOf(packageId)?.name ?? ''}`.toLowerCase().includes(wanted),
+  );
+
+  return (
+    <Screen title="Apps" scrolls={false} footer={error && <Notice text={error} />}>
+      <List
+        data={found}
+        extraData={watchedApps}
+        keyExtractor={(app) => app.packageId}
+        header={
+          <>
+            <Words>Time in the apps that you switch on adds up to one break.</Words>
+            <Field
+              label="Search apps"
+              hideLabel
+              value={search}
+              onChangeText={setSearch}
+              autoCorrect={false}
+            />
+          </>
+        }
+        empty={apps ? 'No app matches. Try another name.' : 'Looking for your apps…'}
+        renderItem={({ item: app }) => (
+          <Row
+            title={app.label}
+            detail={isFeed(app.packageId) ? 'video screen only' : undefined}
+            action={
+              <Toggle
+                label={app.label}
+                value={watchedApps.some(({ packageId, enabled }) => enabled && packageId === app.packageId)}
+                onChange={(isOn) => run(() => settings.setWatched(app, isOn))}
+              />
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

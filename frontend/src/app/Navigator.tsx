@@ -1,0 +1,46 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { colors } from '../components/theme';
+import { useReducedMotion } from '../components/useReducedMotion';
+import { useServices } from '../components/useServices';
+import AiModel from './ai/AiModel';
+import CardEditor from './decks/CardEditor';
+import DeckDetail from './decks/DeckDetail';
+import type { Routes } from './routes';
+import Permissions from './setup/Permissions';
+import Tutorial from './setup/Tutorial';
+import Tabs from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.amber,
+    background: colors.ground,
+    card: colors.ground,
+    border: colors.line,
+  },
+};
+
+export default function Navigator(): ReactElement {
+  const { settings } = useServices();
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ formatter: () => 'Swipe Study' }}>
+      <Stack.Navigator
+        initialRouteName={settings.get().tutorialDone ? 'Tabs' : 'Tutorial'}
+        screenOptions={{ headerShown: false, animation }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Tutorial" component={Tutorial} />
+        <Stack.Screen name="Permissions" component={Permissions} />
+        <Stack.Screen name="DeckDetail" component={DeckDetail} />
+        <Stack.Screen name="CardEditor" component={CardEditor} />
+        <Stack.Screen name="AiModel" component={AiModel} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

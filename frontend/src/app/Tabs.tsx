@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon, { type IconName } from '../components/Icon';
+import { colors } from '../components/theme';
+import Apps from './Apps';
+import Decks from './decks/Decks';
+import Home from './home/Home';
+import type { TabRoutes } from './routes';
+import Settings from './Settings';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'home',
+  Decks: 'albums',
+  Apps: 'phone-portrait',
+  Settings: 'settings',
+};
+const BAR_HEIGHT = 62;
+
+export default function Tabs(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarInactiveTintColor: colors.mutedOnGround,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarLabelStyle: styles.label,
+        tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} color={color} />,
+      })}
+    >
+      <Tab.Screen name="Home" component={Home} />
+      <Tab.Screen name="Decks" component={Decks} />
+      <Tab.Screen name="Apps" component={Apps} />
+      <Tab.Screen name="Settings" component={Settings} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontSize: 12, fontWeight: 'bold' },
+});

@@ -1,0 +1,66 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import Icon from '../../components/Icon';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import { colors } from '../../components/theme';
+import { useJob } from '../../components/useJob';
+import { useServices } from '../../components/useServices';
+import Words from '../../components/Words';
+import { counted } from '../../logic/common/wording';
+import type { DeckWorkload } from '../../logic/library/library';
+import type { Deck } from '../../logic/library/model';
+import { useRoutes } from '../routes';
+
+type Props = { decks: Deck[] };
+
+export default function SessionDecks({ decks }: Props): ReactElement {
+  const { library, progress } = useServices();
+  const navigation = useRoutes();
+  const [workload, setWorkload] = useState<DeckWorkload[] | null>(null);
+  const { run, error } = useJob();
+
+  // Counted when the user can next see it, and never between the cards of a break.
+  useFocusEffect(
+    useCallback(() => {
+      const count = (): void => void run(async () => setWorkload(await library.workload(Date.now())));
+      let lastStatus = progress.get().status;
+      const returning = AppState.addEventListener('change', (state) => state === 'active' && count());
+      const removals = [
+        () => returning.remove(),
+        library.decks.subscribe(count),
+        progress.subscribe(({ status }) => {
+          if (lastStatus !== status && (status === 'counting' || status === 'cowShown')) count();
+          lastStatus = status;
+        }),
+      ];
+      count();
+      return () => removals.forEach((remove) => remove());
+    }, [library, progress, run]),
+  );
+
+  const due = workload?.reduce((sum, deck) => sum + deck.due, 0);
+  return (
+    <>
+      <Words kind="heading">In the session{due !== undefined && ` · ${counted(due, 'card')} due`}</Words>
+      <Notice text={error} />
+      {decks
+        .filter((deck) => deck.inSession)
+        .map((deck) => {
+          const work = workload?.find(({ deckId }) => deckId === deck.id);
+          const counts =
+            work && `${work.due.toLocaleString('en')} due · ${work.unseen.toLocaleString('en')} new · `;
+          return (
+            <Row
+              key={deck.id}
+              title={deck.name}
+              detail={`${counts ?? ''}${counted(deck.cardCount, 'card')}`}
+              onPress={() => navigation.navigate('DeckDetail', { deckId: deck.id })}
+              action={<Icon name="chevron-forward" color={colors.onSurface} />}
+            />
+          );
+        })}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = { Home: undefined; Decks: undefined; Apps: undefined; Settings: undefined };
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Tutorial: undefined;
+  Permissions: undefined;
+  DeckDetail: { deckId: string };
+  /** With no `cardId`, a new card. */
+  CardEditor: { deckId: string; cardId?: string };
+  LanguagePicker: undefined;
+  PdfImport: undefined;
+  FileImport: undefined;
+  PasteImport: undefined;
+  AiModel: undefined;
+};
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export const useRoutes = (): NativeStackNavigationProp<Routes> => useNavigation();

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors, radius, touchTarget } from './theme';
+import Words from './Words';
+
+type Props = TextInputProps & { label: string; error?: string | null; hideLabel?: boolean };
+
+export default function Field({ label, error, hideLabel, style, ...input }: Props): ReactElement {
+  return (
+    <View style={styles.field}>
+      {!hideLabel && <Words kind="strong">{label}</Words>}
+      <TextInput
+        aria-label={label}
+        placeholder={hideLabel ? label : undefined}
+        placeholderTextColor={colors.mutedOnSurface}
+        style={[styles.input, input.multiline && styles.multiline, !!error && styles.invalid, style]}
+        {...input}
+      />
+      {!!error && (
+        <Words role="alert" style={styles.error}>
+          {error}
+        </Words>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: {
+    minHeight: touchTarget,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radius,
+    fontSize: 17,
+    color: colors.onSurface,
+    backgroundColor: colors.surface,
+  },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  invalid: { borderWidth: 3, borderColor: colors.crimson },
+  error: { color: colors.dangerOnGround },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import Button from './Button';
+import Notice from './Notice';
+import Panel from './Panel';
+import ProgressBar from './ProgressBar';
+import type { Job } from './useJob';
+import Words from './Words';
+
+type Props = { job: Job; label: string };
+
+/** A running job's progress and Cancel button, or its failure. */
+export default function JobProgress({ job, label }: Props): ReactElement {
+  if (!job.busy) return <Notice text={job.error} />;
+  return (
+    <Panel>
+      <Words>{label}</Words>
+      <ProgressBar label={label} value={job.progress} />
+      <Button kind="quiet" title="Cancel" onPress={job.cancel} />
+    </Panel>
+  );
+}

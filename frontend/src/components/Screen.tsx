@@ -1,0 +1,72 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import Backdrop from './Backdrop';
+import IconButton from './IconButton';
+import { colors, columnWidth, gap, sized } from './theme';
+
+type Props = {
+  title: string;
+  /** Shows a back arrow. */
+  onBack?: () => void;
+  /** Off when the content is a list that scrolls by itself. */
+  scrolls?: boolean;
+  /** Stays in view below the content, and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+const HEADER_HEIGHT = 64;
+
+/** Black ground, the stripes, a heading and one centred column. */
+export default function Screen({ title, onBack, scrolls = true, footer, children }: Props): ReactElement {
+  const { width } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const column = [styles.column, { paddingHorizontal: sized(width, 0.045, 24) }];
+  const padding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View style={[styles.fill, padding]}>
+        <View>
+          <Backdrop size={HEADER_HEIGHT} />
+          <View style={[column, styles.header, onBack && styles.headerWithBack]}>
+            {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
+            <Text
+              role="heading"
+              numberOfLines={2}
+              style={[styles.title, { fontSize: sized(width, 0.07, 28) }]}
+            >
+              {title}
+            </Text>
+          </View>
+        </View>
+        {scrolls ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.content]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fill]}>{children}</View>
+        )}
+        {footer && <View style={[column, styles.footer]}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: columnWidth, alignSelf: 'center', gap },
+  header: { minHeight: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 0 },
+  headerWithBack: { paddingLeft: 4 },
+  title: { flex: 1, marginRight: HEADER_HEIGHT - gap, color: colors.onGround, fontWeight: 'bold' },
+  content: { paddingTop: 4, paddingBottom: 24 },
+  footer: { paddingVertical: 8 },
+});

@@ -1,0 +1,1 @@
+export const offstage = (isOff: boolean): object => ({ 'aria-hidden': isOff, inert: isOff });

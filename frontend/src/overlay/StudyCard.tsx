@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import ErrorBoundary from '../components/ErrorBoundary';
+import FlipCard from '../components/FlipCard';
+import type { Card } from '../logic/library/model';
+import CardFace, { type SpokenAction } from './CardFace';
+import type { Rig } from './rig';
+
+type Props = { rig: Rig; card: Card; flipped: boolean; onFlip: () => void; spokenActions: SpokenAction[] };
+
+const textOnly = (card: Card): Card => ({ ...card, lesson: null, frontImagePath: null, backImagePath: null });
+
+/** The card, which a tap flips. If it cannot be drawn in full, its plain text can still be studied. */
+export default function StudyCard({ rig, card, flipped, onFlip, spokenActions }: Props): ReactElement {
+  const faceOf = (shown: Card, side: 'front' | 'back'): ReactElement => (
+    <CardFace key={side} rig={rig} card={shown} side={side} spokenActions={spokenActions} />
+  );
+  return (
+    <Pressable
+      testID="card"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => rig.tapped(onFlip)}
+      style={styles.card}
+    >
+      <FlipCard
+        flipped={flipped}
+        face={(side) => (
+          <ErrorBoundary
+            fallback={() => faceOf(textOnly(card), side)}
+            onError={(error) =>
+              rig.reportProblem(`The card “${card.front.slice(0, 40)}” was shown as plain text.`, error)
+            }
+          >
+            {faceOf(card, side)}
+          </ErrorBoundary>
+        )}
+      />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

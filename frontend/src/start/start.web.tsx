@@ -1,0 +1,25 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { pictureStore } from '../../data/pictures';
+import App from '../app/App';
+import { PicturesContext } from '../components/Picture';
+import { useObservable } from '../components/useObservable';
+import { createPracticeDevice } from '../practice/phone/practiceDevice';
+import PracticePhone from '../practice/phone/PracticePhone';
+import { boot } from './boot';
+
+const device = createPracticeDevice();
+const startup = boot(device);
+
+function Root(): ReactElement {
+  const { running, failure } = useObservable(startup);
+  return (
+    <PicturesContext value={pictureStore}>
+      <PracticePhone device={device} running={running ?? null}>
+        <App services={running?.services} failure={failure} />
+      </PracticePhone>
+    </PicturesContext>
+  );
+}
+
+registerRootComponent(Root);
