@@ -3,7 +3,7 @@ import { UserError } from '../common/errors';
 export const MAX_CARDS = 500;
 export const MAX_BACK_LENGTH = 400;
 export const MAX_PAGES = 2000;
-const MAX_MEGABYTES = 50;
+export const MAX_MEGABYTES = 50;
 
 export function refuseIfTooLarge(byteCount: number): void {
   if (byteCount > MAX_MEGABYTES * 1024 * 1024) {

@@ -7,6 +7,7 @@ import { DAMAGED, lacksEndMark, openPdf, startLoading } from './extract/openPdf'
 import type { PdfPlatform } from './extract/ports';
 import { readPage } from './extract/readPage';
 import { heightOf, widthOf } from './geometry';
+import { likelyLanguage } from './language';
 import { layOut } from './layout/blocks';
 import { withLines } from './layout/lines';
 import { refuseIfTooLarge } from './limits';
@@ -110,14 +111,19 @@ export async function readPdf(
     const layout = await layOut(pages, (done, total) => listener.progress({ step: 'cards', done, total }));
     const made = makeCards(layout);
     const cards = await withPictures(made.cards, document, platform, listener);
+    const passages = passagesOf(layout.pages);
+    const sample = passages
+      .slice(0, 20)
+      .map(({ text }) => text.slice(0, 2000))
+      .join(' ');
     const found = made.found - (made.cards.length - cards.length);
     return {
       cards,
       found,
       pageCount: document.numPages,
       skipped,
-      passages: passagesOf(layout.pages),
-      language,
+      passages,
+      language: likelyLanguage(sample, language),
     };
   } finally {
     // Not awaited: a worker that is stuck would never answer.

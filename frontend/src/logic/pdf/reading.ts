@@ -13,8 +13,8 @@ export type PdfReading = {
   pageCount: number;
   skipped: SkippedPage[];
   passages: Passage[];
-  /** The language that the PDF declares, as in "es". */
-  language: string | null;
+  /** One of the AI's languages, as in "es", or "other". */
+  language: string;
 };
 
 export type PdfProgress = { step: 'pages' | 'cards' | 'pictures'; done: number; total: number };
@@ -55,4 +55,9 @@ export function describeSkipped(skipped: SkippedPage[]): string[] {
         : `${pages.length} pages skipped (pages ${named}): ${words}.`,
     ];
   });
+}
+
+export function describeProgress({ step, done, total }: PdfProgress): string {
+  if (step === 'cards') return 'Making cards…';
+  return `${step === 'pages' ? 'Reading page' : 'Copying picture'} ${done + 1} of ${total}`;
 }

@@ -31,6 +31,7 @@ export function plainText(drawn: string): string {
     .replace(UNMAPPED, '')
     .replace(/[\u200B\uFEFF]/g, '')
     .replace(/\u00AD(?! *$)/g, '')
+    .replace(/\u0338 ?([=∈⊂≡])/g, '$1\u0338')
     .replace(/ +/g, ' ')
     .replace(SPACE_INSIDE_UNSPACED, '')
     .normalize('NFC')
@@ -49,7 +50,7 @@ export function joinWrapped(before: string, after: string, words = new Set<strin
   const end = before.slice(-30);
   if (end.endsWith('\u00AD')) return before.slice(0, -1) + after;
   const first = /(\p{L}+)[-‐]$/u.exec(end)?.[1];
-  const second = /^\p{Ll}+/u.exec(after)?.[0];
+  const second = /^\p{Ll}+(?![\p{L}-])/u.exec(after)?.[0];
   if (first && second && !isCompound(first.toLowerCase(), second, words)) return before.slice(0, -1) + after;
   return /\S[-‐]$/u.test(end) || ENDS_UNSPACED.test(end) ? before + after : `${before} ${after}`;
 }

@@ -1,4 +1,4 @@
-import { areaOf, union } from '../geometry';
+import { areaOf, touches, union, widthOf } from '../geometry';
 import { MAX_BACK_LENGTH } from '../limits';
 import type { Region } from '../page';
 import { sum } from '../statistics';
@@ -67,12 +67,10 @@ function legible(point: Point): Point[] {
 /** The largest picture, together with those so near it that they are parts of one figure. */
 function pictureOf(regions: Region[]): Region | undefined {
   const [largest, ...others] = [...regions].sort((a, b) => areaOf(b) - areaOf(a));
-  const joined = (picture: Region, other: Region): Region => {
-    const both = { ...picture, ...union(picture, other) };
-    return other.page === picture.page && areaOf(both) < (areaOf(picture) + areaOf(other)) * 3
-      ? both
+  const joined = (picture: Region, other: Region): Region =>
+    other.page === picture.page && touches(picture, other, widthOf(picture) / 3, 6)
+      ? { ...picture, ...union(picture, other) }
       : picture;
-  };
   return largest && others.reduce(joined, largest);
 }
 
@@ -90,7 +88,8 @@ export function cardsOf({ front, page, points, pictures, mostCards }: Topic): Pd
       index === 0
         ? pictureOf(pictures.filter((one) => part.length === 0 || pages.includes(one.page)))
         : undefined;
-    const back = backOf(picture ? part : withoutLooseEnd(part));
+    const leadsToPicture = picture && part.filter((point) => endsWithColon(point.text)).length <= 1;
+    const back = backOf(leadsToPicture ? part : withoutLooseEnd(part));
     return back === '' && !picture ? [] : [{ front, back, page: source, picture }];
   });
 }

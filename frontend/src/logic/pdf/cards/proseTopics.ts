@@ -14,7 +14,7 @@ import { createTableReader } from './tableTopics';
 import { canBeFront, definitionsIn, type Entry, entryIn, isListedEntry } from './terms';
 import { bareHeading, pointOf, qualified, type Topic, topicOf } from './topic';
 import {
-  AFFILIATION,
+  IMPRINT,
   ANSWER_LABEL,
   ASIDE,
   CAPTION,
@@ -184,7 +184,7 @@ export function proseTopics(pageBlocks: Block[], body: BodyStyle): Topic[] {
   const isCoverMatter = (topic: Topic): boolean =>
     topic.page === 1 &&
     topic.mostCards > 1 &&
-    AFFILIATION.test(topic.points[0]?.text ?? '') &&
+    IMPRINT.test(topic.points[0]?.text ?? '') &&
     !hasStatement(topic);
   return topics.filter((topic) => !isUnanswered(topic) && !isCoverMatter(topic));
 }

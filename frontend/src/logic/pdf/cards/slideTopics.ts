@@ -4,7 +4,7 @@ import { isAllBold } from '../layout/paragraphs';
 import { MAX_BACK_LENGTH } from '../limits';
 import type { Block, Illustration, Paragraph, Table } from '../page';
 import { prevailing, share, sum } from '../statistics';
-import { endsSentence, endsWithColon, fingerprint, isQuestion, wordCount } from '../text';
+import { endsSentence, endsWithColon, fingerprint, isQuestion, letterCount, wordCount } from '../text';
 import { createTableReader } from './tableTopics';
 import { canBeFront, entryIn } from './terms';
 import { bareHeading, type Point, pointOf, qualified, type Topic, topicOf } from './topic';
@@ -71,16 +71,19 @@ function isStepTowards(slide: Slide, next: Slide | undefined): boolean {
 
 /** Scraps of a diagram are short, have no bullet, and neither follow the slide's text nor line up with it. */
 function withoutLabels(paragraphs: Paragraph[]): Paragraph[] {
-  const isText = (one: Paragraph): boolean => one.marker !== null || wordCount(one.text) >= 5;
+  const isListed = (one: Paragraph, index: number): boolean =>
+    [1, 2].every((step) => Math.abs((paragraphs[index + step]?.left ?? Infinity) - one.left) < 1);
+  const isText = (one: Paragraph, index: number): boolean =>
+    letterCount(one.text) > 0 && (one.marker !== null || wordCount(one.text) >= 5 || isListed(one, index));
   const texts = paragraphs.filter(isText).slice(0, 50);
   const kept: Paragraph[] = [];
-  for (const one of paragraphs) {
+  for (const [index, one] of paragraphs.entries()) {
     const above = kept.at(-1);
     const follows = above !== undefined && one.top > above.top && touches(above, one, 0, one.size);
     const linesUp = texts.some(
       (text) => text.left > one.left - one.size / 2 && text.left < one.left + one.size * 2.5,
     );
-    if (isText(one) || follows || (linesUp && wordCount(one.text) > 0)) kept.push(one);
+    if (isText(one, index) || follows || (linesUp && wordCount(one.text) > 0)) kept.push(one);
   }
   return kept;
 }

@@ -39,7 +39,9 @@ export function entryIn({ text, lead, face }: Paragraph, inList = false): Entry 
       return { term: boldTerm, definition: rest.replace(/^[.:]? /, '') };
     if (/^(?: \([^()]*\))? (?:is|are|refers?|means) /.test(rest)) return { term: boldTerm, definition: text };
   }
-  const isPhrase = isTerm(term, 4) && !CLAUSE_WORD.test(term) && !/[,?]/.test(term.replace(/\(.*\)/, ''));
+  const isDashed = /^ ?[–—]/.test(text.slice(term.length));
+  const isPhrase =
+    isTerm(term, isDashed ? 6 : 4) && !CLAUSE_WORD.test(term) && !/[,?]/.test(term.replace(/\(.*\)/, ''));
   return (inList ? isTerm(term, 7) : isPhrase && letterCount(definition) > 0) ? { term, definition } : null;
 }
 

@@ -96,4 +96,5 @@ export const OF_WHOLE_TALK = whole(
   '(?:summary|conclusions?|recap|review|overview|introduction|motivation|background|resumen|résumé)',
 );
 
-export const AFFILIATION = /universi|department|institut|college|school of|\blab\b|\S@\S/i;
+/** Where and when a document was written. */
+export const IMPRINT = /(?:, |، )\p{Nd}{4}$|universi|department|institut|college|school of|\blab\b|\S@\S/iu;

@@ -40,5 +40,5 @@ export async function openPdf(loading: PDFDocumentLoadingTask): Promise<OpenPdf>
   if (document.numPages > MAX_PAGES) {
     throw new UserError(`This PDF has more than ${MAX_PAGES} pages. Split it into parts.`);
   }
-  return { document, language: info.Language?.split('-')[0]?.toLowerCase() || null };
+  return { document, language: info.Language ?? null };
 }

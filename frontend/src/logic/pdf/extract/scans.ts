@@ -12,10 +12,21 @@ const WIDEST_SPACE = 2;
 /** What OCR makes of a bullet. */
 const STRAY_SIGN = /^(?:[®©¢«»=*°+|{}■•]{1,2}|[eo])$/;
 
+/** What it makes of a border. */
+const STRAY_STROKE = /^[|!Iil{}[\]:;]$/;
+
 const confidenceOf = (words: OcrWord[]): number =>
   sum(words, (word) => word.confidence * word.text.length) / sum(words, (word) => word.text.length);
 
-function spansOf({ words, baseline }: OcrLine, height: number, scale: number): Span[] {
+function spansOf({ words: read, baseline }: OcrLine, height: number, scale: number): Span[] {
+  const words = read.filter(
+    (word, index) =>
+      !(
+        STRAY_STROKE.test(word.text) &&
+        (read[index + 1]?.left ?? Infinity) - word.right > height * 0.8 &&
+        word.left - (read[index - 1]?.right ?? -Infinity) > height * 0.8
+      ),
+  );
   return words.map((word, index) => {
     const next = words[index + 1];
     const right = next && next.left - word.right < height * WIDEST_SPACE ? next.left : word.right;

@@ -23,6 +23,8 @@ export function readSigns(drawn: string, font: string, face: Face): string {
     if (face === 'dingbat') return code;
     return SYMBOL.get(code) ?? (SYMBOL_AS_ASCII.test(code) ? code : LOST_SIGN);
   });
+  // TeX strikes a sign through with a glyph of its own, whose code is that of a 6.
+  if (/CMSY|MathSymbols/.test(font) && text.includes('6')) return text.replace('6', '\u0338');
   if (face === 'math') return text.replace(UNMAPPED, LOST_SIGN);
   const known = /MSAM/.test(font) ? MSAM : WINGDINGS;
   return text.replace(/\S/gu, (code) => known.get(code) ?? (/[←-⇿≤≥⩽⩾]/.test(code) ? code : '•'));

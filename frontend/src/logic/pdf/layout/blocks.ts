@@ -55,17 +55,15 @@ function regionOf(box: Box, page: Page, pad: number): Region {
   return { ...intersection(padded, whole), page: page.number, rotation: page.rotation };
 }
 
-/** After the nearest block above the figure in its column, or else after the one beside it. */
+/** After the nearest block above the figure in its column, or else ahead of that column. */
 function placeOf(figure: Box, blocks: Block[]): number {
-  const distanceTo = (block: Block): number =>
-    block.top > middleOf(figure)
-      ? Infinity
-      : middleOf(figure) -
-        block.top +
-        (touches(block, figure, 0, Infinity) ? 0 : Math.abs(block.left - figure.left) / 2);
-  const distances = blocks.map(distanceTo);
-  const least = distances.reduce((a, b) => Math.min(a, b), Infinity);
-  return least === Infinity ? 0 : distances.indexOf(least) + 1;
+  const column = blocks.filter((block) => touches(block, figure, 0, Infinity));
+  const above = (column.length > 0 ? column : blocks).filter((block) => block.top < middleOf(figure));
+  const nearest = above.reduce<Block | undefined>(
+    (best, block) => (best && best.top > block.top ? best : block),
+    undefined,
+  );
+  return nearest ? blocks.indexOf(nearest) + 1 : Math.max(blocks.indexOf(column[0]!), 0);
 }
 
 function blocksOf(page: Page, body: BodyStyle): Block[] {

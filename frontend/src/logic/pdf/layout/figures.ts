@@ -40,15 +40,30 @@ function stackedFormulas(lines: Line[], bodySize: number): Figure[] {
       grown,
     );
   }
-  return formulas.map((formula) => {
-    const whole = parts
-      .filter((part) => touches(formula, part, bodySize * 2.5, bodySize * 0.2))
-      .reduce(grown, formula);
-    // Words on the formula's own line are part of the picture, or it would be cut in the middle.
-    return lines
-      .filter((line) => touches(whole, line, bodySize * 0.5, -bodySize * 0.45))
-      .reduce(grown, whole);
+  const widened = (formula: Figure): Figure =>
+    parts.filter((part) => touches(formula, part, bodySize * 2.5, bodySize * 0.1)).reduce(grown, formula);
+  return formulas
+    .map(widened)
+    .map(widened)
+    .reduce<Figure[]>((all, formula) => absorb(all, formula, 0, grown), []);
+}
+
+/** Moves formulas from the text into figures. */
+function withFormulasPictured(page: Page, bodySize: number): Page {
+  const formulas = stackedFormulas(page.lines, bodySize);
+  const runsInto = (formula: Figure, line: Line): boolean =>
+    touches(formula, line, bodySize * 0.5, -bodySize * 0.45);
+  const lines = page.lines.flatMap((line) => {
+    const formula = formulas.find((one) => runsInto(one, line) || holdsCentreOf(one, line));
+    if (!formula) return [line];
+    if (line.lead === '' && (line.face === 'math' || wordCount(line.text) <= 4)) return [];
+    // The sentence that leads into a formula is incomplete as text.
+    return [{ ...line, text: formula.left > line.left ? line.text + LOST_SIGN : LOST_SIGN + line.text }];
   });
+  const pictured = formulas.map((formula) =>
+    page.lines.filter((line) => runsInto(formula, line)).reduce(grown, formula),
+  );
+  return { ...page, lines, figures: [...page.figures, ...pictured] };
 }
 
 /** Keeps the figures that are worth a card, and takes their labels out of the page's text. */
@@ -63,7 +78,8 @@ export function withFiguresSettled(page: Page, bodySize: number): Page {
     );
   };
   const isSubstantial = (figure: Figure): boolean =>
-    areaOf(figure) > pageArea * 0.008 && Math.min(widthOf(figure), heightOf(figure)) > page.height * 0.04;
+    areaOf(figure) > Math.max(pageArea * 0.008, bodySize ** 2 * 18) &&
+    Math.min(widthOf(figure), heightOf(figure)) > page.height * 0.04;
 
   const figures = page.figures
     .filter((figure) => !isBehindText(figure))
@@ -77,12 +93,10 @@ export function withFiguresSettled(page: Page, bodySize: number): Page {
         .filter((line) => isLabel(line) && line.size < largest && touches(figure, line, reach))
         .reduce(grown, figure);
     });
-  const isIn = (shapes: Figure[], line: Line): boolean => shapes.some((shape) => holdsCentreOf(shape, line));
-  const isMinor = (line: Line): boolean => isLabel(line) || line.face === 'math';
-  const unlabelled = page.lines.filter(
-    (line) => !((isMinor(line) || line.size <= bodySize * 0.8) && isIn(figures, line)),
+  const isMinor = (line: Line): boolean =>
+    isLabel(line) || line.face === 'math' || line.size <= bodySize * 0.8;
+  const lines = page.lines.filter(
+    (line) => !(isMinor(line) && figures.some((figure) => holdsCentreOf(figure, line))),
   );
-  const formulas = stackedFormulas(unlabelled, bodySize);
-  const lines = unlabelled.filter((line) => !(isMinor(line) && line.lead === '' && isIn(formulas, line)));
-  return { ...page, lines, figures: [...figures, ...formulas] };
+  return withFormulasPictured({ ...page, lines, figures }, bodySize);
 }

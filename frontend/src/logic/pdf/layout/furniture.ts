@@ -1,7 +1,10 @@
 import type { Figure, Line, Page } from '../page';
 
-/** How many pages each running text, logo or decoration appears on. */
-export type Repeats = Map<string, number>;
+/** On how many pages something appears, and in how many separate stretches of pages. */
+type Sightings = { pages: number; stretches: number; lastPage: number };
+
+/** Every text in a margin and every figure, by where it stands. */
+export type Repeats = Map<string, Sightings>;
 
 const MARGIN = 0.12;
 const PAGE_NUMBER =
@@ -26,17 +29,33 @@ function textKeys(line: Line, page: Page, bodySize: number): string[] {
 const placeKey = ({ kind, left, top, right, bottom }: Figure): string =>
   [kind, ...[left, top, right, bottom].map(Math.round)].join();
 
+function sight(repeats: Repeats, key: string, page: number): Sightings {
+  const seen = repeats.get(key) ?? { pages: 0, stretches: 0, lastPage: -1 };
+  if (seen.lastPage === page) return seen;
+  const now = {
+    pages: seen.pages + 1,
+    stretches: seen.stretches + Number(seen.lastPage < page - 1),
+    lastPage: page,
+  };
+  repeats.set(key, now);
+  return now;
+}
+
 export function countRepeats(repeats: Repeats, page: Page, bodySize: number): void {
-  const marginal = page.lines.filter((line) => inMargin(line, page));
-  for (const key of new Set(marginal.flatMap((line) => textKeys(line, page, bodySize)))) {
-    repeats.set(key, (repeats.get(key) ?? 0) + 1);
+  for (const line of page.lines.filter((one) => inMargin(one, page))) {
+    for (const key of textKeys(line, page, bodySize)) sight(repeats, key, page.number);
   }
   for (const figure of page.figures.filter(({ identity }) => identity !== '')) {
     const place = placeKey(figure);
-    const count = (repeats.get(`${place} ${figure.identity}`) ?? 0) + 1;
-    repeats.set(`${place} ${figure.identity}`, count);
-    repeats.set(place, Math.max(count, repeats.get(place) ?? 0));
+    const seen = sight(repeats, `${place} ${figure.identity}`, page.number);
+    if (seen.pages > (repeats.get(place)?.pages ?? 0)) repeats.set(place, seen);
   }
+}
+
+/** A figure stays for the steps of one slide. A logo keeps coming back. */
+function isDecoration(figure: Figure, repeats: Repeats, pageCount: number): boolean {
+  const seen = repeats.get(placeKey(figure));
+  return !!seen && (seen.pages >= Math.max(2, pageCount * 0.3) || seen.stretches >= 4);
 }
 
 /** Removes running headers and footers, page numbers, logos and decorations. */
@@ -44,7 +63,7 @@ export function withoutFurniture(page: Page, repeats: Repeats, bodySize: number,
   const largest = page.lines.reduce((size, line) => Math.max(size, line.size), 0);
   const marginal = page.lines.filter((line) => inMargin(line, page)).slice(0, 200);
   const seenOn = (line: Line): number =>
-    Math.max(...textKeys(line, page, bodySize).map((key) => repeats.get(key) ?? 0));
+    Math.max(...textKeys(line, page, bodySize).map((key) => repeats.get(key)?.pages ?? 0));
 
   /** A number is a table's cell, not the page's, where its row goes on from the rows before or after it. */
   const standsApart = (line: Line): boolean =>
@@ -77,8 +96,6 @@ export function withoutFurniture(page: Page, repeats: Repeats, bodySize: number,
   return {
     ...page,
     lines: page.lines.filter((line) => !furniture.has(line) && !sharesEdgeRow(line)),
-    figures: page.figures.filter(
-      (figure) => (repeats.get(placeKey(figure)) ?? 0) < Math.max(2, pageCount * 0.3),
-    ),
+    figures: page.figures.filter((figure) => !isDecoration(figure, repeats, pageCount)),
   };
 }

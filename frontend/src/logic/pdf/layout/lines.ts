@@ -1,7 +1,7 @@
 import { type Box, middleOf, mirrored } from '../geometry';
 import type { DrawnPage, Face, Line, Page, Span } from '../page';
 import { prevailing, sum } from '../statistics';
-import { letterCount, rightToLeftCount } from '../text';
+import { letterCount, LOST_SIGN, rightToLeftCount } from '../text';
 import { BULLET, groupIntoRuns, isBulletSpan, NUMBERING, type Run } from './runs';
 import { piecesOf, readsFromTheRight, spell } from './spelling';
 
@@ -51,14 +51,15 @@ function lineOf(run: Run, page: DrawnPage, pageIsMirrored: boolean, dots: Box[])
     left: run.spans[0]!.left,
     right: run.right,
     top: run.baseline - size * 0.75,
-    bottom: run.baseline + size * 0.2,
+    // A tall bracket or a sum sign hangs from its baseline.
+    bottom: run.baseline + size * (spans.every((span) => span.text.trim() === LOST_SIGN) ? 1.6 : 0.2),
   };
   const box = pageIsMirrored ? mirrored(drawn, page.width) : drawn;
   const isBulleted = hasBullet || typed !== '' || BULLET.test(first.text) || hasDotBefore(box, size, dots);
   return {
     ...box,
     text: unmarked(spelled),
-    marker: /\w/.test(typed) ? typed : isBulleted ? '•' : null,
+    marker: /[\w+]/.test(typed) ? typed : isBulleted ? '•' : null,
 
     baseline: run.baseline,
     size,

@@ -115,8 +115,9 @@ export function gridOf(candidates: Band[], rules: Box[], x: number): { grid: Gri
   ]).left;
   const hasOneFirstCell = (row: Band[]): boolean => {
     const cell = row.filter(opensRow).map((band) => band.lines[0]!);
+    const isRoomy = secondColumn - (cell[0]?.left ?? 0) > size * 7;
     return (
-      cell.length <= 5 &&
+      cell.length <= (isRoomy ? 5 : 1) &&
       cell.slice(1).every((line, i) => cell[i]!.right + firstWordWidth(line) + size * 2 > secondColumn)
     );
   };
