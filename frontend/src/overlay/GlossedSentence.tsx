@@ -1,66 +1,39 @@
-import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import LanguageText from '../components/LanguageText';
-import { colors, radius, touchTarget } from '../components/theme';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { groupWords } from '../logic/language/glossLayout';
 import type { GlossedWord, Lesson } from '../logic/library/model';
+import GlossedWordButton from './GlossedWordButton';
 import type { Rig } from './rig';
+import { useGloss } from './useGloss';
 
 type Props = { rig: Rig; words: GlossedWord[]; lesson: Lesson };
 
+/** An example sentence whose every word opens the popover of the `GlossArea` around it. */
 export default function GlossedSentence({ rig, words, lesson }: Props): ReactElement {
-  const [open, setOpen] = useState<number | null>(null);
-  const gloss = open === null ? undefined : words[open];
-
-  function toggle(index: number, word: GlossedWord): void {
-    setOpen(index === open ? null : index);
-    rig.overlay.send({ type: 'wordTapped', word: word.text });
-  }
+  const { close } = useGloss();
+  // A flip unmounts the sentence, and the popover must not outlive its word.
+  useEffect(() => close, [close]);
 
   return (
-    <View>
-      <View style={styles.sentence}>
-        {words.map((word, index) =>
-          word.meaning ? (
-            <Pressable
+    <View testID="sentence" style={styles.sentence}>
+      {groupWords(words, lesson.lang).map((group, groupIndex) => (
+        <View key={groupIndex} style={styles.group}>
+          {group.map((token, index) => (
+            <GlossedWordButton
               key={index}
-              role="button"
-              aria-expanded={index === open}
-              onPress={() => rig.tapped(() => toggle(index, word))}
-              style={styles.word}
-            >
-              <LanguageText lang={lesson.lang} style={styles.text}>
-                {word.text}
-              </LanguageText>
-            </Pressable>
-          ) : (
-            <LanguageText key={index} lang={lesson.lang} style={styles.text}>
-              {word.text}
-            </LanguageText>
-          ),
-        )}
-      </View>
-      {gloss && (
-        <View role="status" style={styles.popover}>
-          <LanguageText lang={lesson.nativeLang} style={styles.meaning}>
-            {gloss.meaning}
-          </LanguageText>
+              rig={rig}
+              token={token}
+              lesson={lesson}
+              joins={{ left: index > 0, right: index < group.length - 1 }}
+            />
+          ))}
         </View>
-      )}
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sentence: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', alignItems: 'center' },
-  word: { minHeight: touchTarget, justifyContent: 'center' },
-  text: { fontSize: 20, color: colors.onSurface },
-  popover: {
-    position: 'absolute',
-    bottom: '100%',
-    alignSelf: 'center',
-    padding: 10,
-    borderRadius: radius,
-    backgroundColor: colors.ground,
-  },
-  meaning: { fontSize: 17, color: colors.onGround },
+  sentence: { marginHorizontal: -8, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  group: { maxWidth: '100%', flexDirection: 'row' },
 });

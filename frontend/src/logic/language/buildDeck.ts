@@ -1,13 +1,16 @@
 import type { DraftCard, DraftDeck, GlossedWord, Level } from '../library/model';
-import { parseLanguageFile, parseMeanings, type LanguageFile, type Meanings } from './deckFiles';
-import { LANGUAGE_NAMES, targetsFor, type Language, type LanguagePair } from './languages';
+import {
+  parseLanguageFile,
+  parseMeanings,
+  type LanguageFile,
+  type Meanings,
+  type ReadDeckFile,
+} from './deckFiles';
+import { LANGUAGE_NAMES, pairCode, targetsFor, type LanguagePair } from './languages';
 import { parseSentence, parseSpelling, plainText, type Piece } from './markup';
 
 export type DeckChoice = LanguagePair & { level: Level };
 export type DeckContent = { meanings: Meanings; native: LanguageFile; target: LanguageFile };
-
-/** Gives the parsed JSON of `decks/<name>.json`. */
-export type ReadDeckFile = (name: Language | 'meanings') => Promise<unknown>;
 
 const SEPARATOR = ' · ';
 /** Helps someone learning the word, but is noise to a native speaker. */
@@ -61,7 +64,7 @@ export function buildDeck(choice: DeckChoice, content: DeckContent): DraftDeck {
   return {
     name: `${LANGUAGE_NAMES[target]} ${level} from ${LANGUAGE_NAMES[native]}`,
     source: 'language',
-    langPair: `${native}-${target}`,
+    langPair: pairCode(choice),
     level,
     contentVersion: content.meanings.version,
     cards: content.meanings.levels[level].map(([id]) => buildCard(id, choice, content)),

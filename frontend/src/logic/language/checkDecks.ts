@@ -1,4 +1,3 @@
-// For the `decks` command and tests. The app does not import this file.
 import type { DraftDeck, GlossedWord } from '../library/model';
 import type { LanguageFile, Meanings } from './deckFiles';
 import { LEVELS, type Language } from './languages';
@@ -44,14 +43,16 @@ function cardProblems(
 }
 
 function repeats(values: string[]): string[] {
-  return values.filter((value, index) => values.indexOf(value) !== index);
+  const seen = new Set<string>();
+  return values.filter((value) => seen.has(value) || !seen.add(value));
 }
 
 function idProblems(expected: string[], entries: object, kind: string): string[] {
   const present = Object.keys(entries);
+  const [wanted, found] = [new Set(expected), new Set(present)];
   return [
-    ...expected.filter((id) => !present.includes(id)).map((id) => `${id}: no ${kind}`),
-    ...present.filter((id) => !expected.includes(id)).map((id) => `${id}: not a ${kind} in meanings.json`),
+    ...expected.filter((id) => !found.has(id)).map((id) => `${id}: no ${kind}`),
+    ...present.filter((id) => !wanted.has(id)).map((id) => `${id}: not a ${kind} in meanings.json`),
   ];
 }
 

@@ -1,4 +1,10 @@
 import { z } from 'zod';
+import type { Language } from './languages';
+
+export type DeckFileName = Language | 'meanings';
+
+/** Gives the parsed but unchecked JSON of `decks/<name>.json`. */
+export type ReadDeckFile = (name: DeckFileName) => Promise<unknown>;
 
 const text = z.string().min(1);
 
@@ -30,8 +36,9 @@ export type LanguageFile = z.infer<typeof languageSchema>;
 
 function validate<T>(schema: z.ZodType<T>, json: unknown, name: string): T {
   const result = schema.safeParse(json);
-  if (!result.success) throw new Error(`${name}.json is damaged: ${z.prettifyError(result.error)}`);
-  return result.data;
+  if (result.success) return result.data;
+  const [first] = result.error.issues;
+  throw new Error(`${name}.json is damaged at ${first?.path.join('.') || 'its start'}. ${first?.message}.`);
 }
 
 export function parseMeanings(json: unknown): Meanings {

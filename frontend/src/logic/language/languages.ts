@@ -33,6 +33,14 @@ export function targetsFor(native: Language): Language[] {
   return LANGUAGES.filter((target) => target !== native && (target !== 'nl' || native === 'en'));
 }
 
+/** The first of these codes that can be learned from, and otherwise English. */
+export function firstNativeLanguage(codes: (string | null)[]): Language {
+  return codes.flatMap((code) => NATIVE_LANGUAGES.filter((language) => language === code))[0] ?? 'en';
+}
+
+/** A deck's `langPair`. */
+export const pairCode = ({ native, target }: LanguagePair): string => `${native}-${target}`;
+
 export function allPairs(): LanguagePair[] {
   return NATIVE_LANGUAGES.flatMap((native) => targetsFor(native).map((target) => ({ native, target })));
 }

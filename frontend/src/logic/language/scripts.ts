@@ -1,0 +1,8 @@
+const KANA = /[ぁ-ゖァ-ヺ]/;
+const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+
+/** An imported card has no stated language, but only Japanese is written with kana. */
+export const languageOf = (text: string, stated: string | undefined): string | undefined =>
+  stated ?? (KANA.test(text) ? 'ja' : undefined);
+
+export const startsRightToLeft = (text: string): boolean => STARTS_RIGHT_TO_LEFT.test(text);
