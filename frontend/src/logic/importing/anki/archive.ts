@@ -1,0 +1,144 @@
+import { buf as crc32 } from 'crc-32';
+import { Decompress } from 'fzstd';
+import JSZip from 'jszip';
+import { unwatched, type Checkpoint } from '../../common/checkpoint';
+import { UserError } from '../../common/errors';
+import { MEGABYTE } from '../imported';
+
+export const MAX_UNPACKED_SIZE = 150 * MEGABYTE;
+export const SMALLER_EXPORT = 'In Anki, export it without media, or one sub-deck at a time.';
+
+/** A zip, read in memory. Its names only find entries: none of them is ever a path to write to. */
+export type Archive = {
+  names: string[];
+  has(name: string): boolean;
+  /** The entry's bytes. With `zstd`, that second layer is undone too. */
+  read(name: string, zstd: boolean, checkpoint?: Checkpoint): Promise<Uint8Array>;
+};
+
+/** What JSZip has but leaves out of its types. */
+type Entry = JSZip.JSZipObject & {
+  _data: { uncompressedSize?: number; crc32?: number };
+  internalStream(type: 'uint8array'): JSZip.JSZipStreamHelper<Uint8Array>;
+};
+
+export function damaged(cause: unknown): UserError {
+  return new UserError('This file is damaged or was cut short. Download or export it again.', { cause });
+}
+
+function tooLarge(): UserError {
+  return new UserError(`This deck unpacks to over ${MAX_UNPACKED_SIZE / MEGABYTE} MB. ${SMALLER_EXPORT}`);
+}
+
+export async function openArchive(bytes: Uint8Array): Promise<Archive> {
+  const zip = await JSZip.loadAsync(bytes).catch((error: unknown) => {
+    throw /encrypted/i.test(String(error))
+      ? new UserError('This archive is protected by a password.')
+      : damaged(error);
+  });
+  const entries = new Map(
+    Object.entries(zip.files as Record<string, Entry>).filter(([, entry]) => !entry.dir),
+  );
+  // Sizes are unsigned, but JSZip reads them as signed.
+  const declared = [...entries.values()].reduce(
+    (sum, entry) => sum + ((entry._data.uncompressedSize ?? 0) >>> 0),
+    0,
+  );
+  if (declared > MAX_UNPACKED_SIZE) throw tooLarge();
+
+  // Declared sizes can be false and zstd declares none, so what comes out is counted as well.
+  const unpackedSizes = new Map<string, number>();
+  let unpacked = 0;
+
+  async function read(name: string, zstd: boolean, checkpoint = unwatched): Promise<Uint8Array> {
+    const entry = entries.get(name);
+    if (!entry) throw damaged(`No entry named ${name}`);
+    unpacked -= unpackedSizes.get(name) ?? 0;
+    const chunks: Uint8Array[] = [];
+    let size = 0;
+    const keep = (chunk: Uint8Array): void => {
+      chunks.push(chunk);
+      unpackedSizes.set(name, (size += chunk.length));
+      if ((unpacked += chunk.length) > MAX_UNPACKED_SIZE) throw tooLarge();
+    };
+    unpackedSizes.set(name, 0);
+    await streamEntry(entry, zstd ? zstdReader(keep) : keep, checkpoint);
+    return joined(chunks, size);
+  }
+
+  return { names: [...entries.keys()], has: (name) => entries.has(name), read };
+}
+
+/** Takes each chunk in turn, and an empty one to mark the end. */
+type ChunkReader = (chunk: Uint8Array) => void;
+
+function zstdReader(keep: ChunkReader): ChunkReader {
+  const zstd = new Decompress(keep);
+  let started = false;
+  return (chunk) => {
+    if (!started && zstdMemory(chunk) > MAX_UNPACKED_SIZE) throw tooLarge();
+    started = true;
+    zstd.push(chunk, chunk.length === 0);
+  };
+}
+
+/** The memory that a frame's header asks for (RFC 8878, 3.1.1.1), which the library takes before it gives any output. */
+function zstdMemory([magic, , , , flags = 0, window = 0, , , top = 0]: Uint8Array): number {
+  if (magic !== 0x28) return 0;
+  const singleSegment = (flags & 0x20) !== 0;
+  return singleSegment ? (flags >> 6 >= 2 ? top * 2 ** 24 : 0) : 2 ** (10 + (window >> 3));
+}
+
+function streamEntry(entry: Entry, take: ChunkReader, checkpoint: Checkpoint): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const stream = entry.internalStream('uint8array');
+    let checksum = 0;
+    let size = 0;
+    let waiting = false;
+    let failed = false;
+
+    function attempt(step: () => void): void {
+      try {
+        if (!failed) step();
+      } catch (error) {
+        failed = true;
+        stream.pause();
+        reject(error instanceof UserError ? error : damaged(error));
+      }
+    }
+    function onChunk(chunk: Uint8Array, percent: number): void {
+      if ((size += chunk.length) > (entry._data.uncompressedSize ?? Infinity))
+        throw damaged('Larger than declared');
+      checksum = crc32(chunk, checksum);
+      if (chunk.length > 0) take(chunk);
+      if (waiting) return;
+      waiting = true;
+      stream.pause();
+      checkpoint(percent, 100).then(() => {
+        waiting = false;
+        if (!failed) stream.resume();
+      }, reject);
+    }
+    function onEnd(): void {
+      if (checksum !== (entry._data.crc32 ?? checksum)) throw damaged('Wrong checksum');
+      take(new Uint8Array(0));
+      resolve();
+    }
+
+    stream
+      .on('data', (chunk, { percent }) => attempt(() => onChunk(chunk, percent)))
+      .on('end', () => attempt(onEnd))
+      .on('error', (error) => reject(damaged(error)))
+      .resume();
+  });
+}
+
+function joined(chunks: Uint8Array[], size: number): Uint8Array {
+  const bytes = new Uint8Array(size);
+  let position = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, position);
+    position += chunk.length;
+  }
+  return bytes;
+}

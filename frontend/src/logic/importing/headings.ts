@@ -1,0 +1,88 @@
+/** What a column heading or a line's label says about the text under it. */
+export type Role = 'front' | 'back' | 'example' | 'language' | 'topic' | 'aside' | 'bookkeeping';
+
+// Model-written, for the languages that the app teaches and a few more.
+const WORDS: Record<Role, string> = {
+  front: `front q question term word vocab vocabulary expression phrase prompt concept keyword headword kanji hanzi
+    pregunta término termino palabra anverso frente concepto vorderseite frage fragen begriff wort vokabel recto
+    terme mot fronte domanda domande termine parola pergunta questão termo palavra voorkant vraag vragen woord
+    begrip ön soru terim kelime вопрос термин слово pytanie słowo प्रश्न सवाल शब्द سؤال السؤال
+    表 表面 問 問題 質問 単語 用語 漢字 앞면 질문 문제 단어 용어 正面 问 问题 题目 单词 词语 术语 汉字`,
+  back: `back a ans answer definition def meaning translation gloss description response solution
+    respuesta definición definicion significado traducción traduccion reverso rückseite antwort antworten bedeutung
+    übersetzung lösung lösungen verso réponse définition traduction signification corrigé retro risposta risposte
+    definizione significato traduzione resposta definição tradução gabarito achterkant antwoord antwoorden betekenis
+    vertaling definitie arka cevap cevaplar yanıt tanım anlam anlamı çeviri ответ ответы определение перевод значение
+    odpowiedź tłumaczenie उत्तर जवाब अर्थ परिभाषा جواب الجواب الإجابة
+    裏 裏面 答 答え 回答 解答 正解 意味 訳 뒷면 답 답변 정답 뜻 의미 背面 反面 答案 正确答案 参考答案 意思 释义 定义 翻译`,
+  example: `example sentence usage ejemplo beispiel beispielsatz exemple esempio exemplo voorbeeld örnek пример
+    उदाहरण 例 例文 예문 例句`,
+  language: `english spanish german french italian portuguese turkish hindi japanese korean chinese mandarin dutch
+    russian arabic polish swedish latin greek en es de fr it pt tr ja ko zh nl ru español inglés ingles deutsch englisch
+    spanisch französisch français anglais italiano inglese português inglês türkçe ingilizce nederlands engels
+    русский английский हिंदी हिन्दी 日本語 英語 한국어 영어 中文 英文 英语`,
+  topic: `name country capital city state element symbol formula date year event verb noun adjective infinitive
+    plural singular past present participle tense synonym antonym abbreviation acronym function author title
+    character simplified traditional source target native foreign side text column field value command`,
+  aside: `reading pronunciation pinyin romaji kana hiragana furigana ipa romanization transliteration note hint
+    comment info explanation rationale extra context pos speech gender article type explicación erklärung explication
+    spiegazione explicação notiz 読み 解説 拼音 解析 해설`,
+  bookkeeping: `# № id guid uuid key no nr num number index rank frequency tag deck category chapter lesson unit level
+    topic subject difficulty audio sound image picture url link created`,
+};
+
+/** Words that qualify a heading without changing its role, as in "correct answer" and "part of speech". */
+const FILLER =
+  /^(the|of|in|and|card|part|correct[aeo]?|correta|corretta|richtige|bonne|doğru|правильный|right|short|sample|\d+)$/;
+
+/** Where a heading has several words, the first of these decides: "example translation" is an example. */
+const PRECEDENCE: Role[] = ['example', 'aside', 'back', 'bookkeeping', 'front', 'language', 'topic'];
+
+const ROLES = new Map(
+  PRECEDENCE.flatMap((role) => WORDS[role].split(/\s+/).map((word) => [word, role] as const)),
+);
+
+/** The role of a text made only of words that people head columns with. */
+export function roleOf(heading: string): Role | undefined {
+  if (heading.length > 40) return undefined;
+  const roles = heading
+    .normalize('NFC')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replace(/\(.*\)|\u0307/g, ' ')
+    .split(/[\s_\-/.:：*]+/)
+    .filter((word) => word && !FILLER.test(word))
+    .map((word) => ROLES.get(word) ?? (word.length > 3 ? ROLES.get(word.replace(/s$/, '')) : undefined));
+  return roles.includes(undefined) ? undefined : PRECEDENCE.find((role) => roles.includes(role));
+}
+
+/** As `roleOf`, but a lone letter or two are card text: "a", "no" and "en" are words worth learning. */
+export function columnRoleOf(heading: string): Role | undefined {
+  return /^(a|q|no|en|es|de|it)$/.test(heading) ? undefined : roleOf(heading);
+}
+
+/** Whether a row names its columns, as opposed to being a card that happens to hold such a word. */
+export function namesColumns(cells: readonly string[]): boolean {
+  const filled = cells.filter(Boolean);
+  if (filled.length < 2) return false;
+  if (/^(q,a|[a-z]{2},[a-z]{2})$/i.test(filled.join()))
+    return filled.every(roleOf) && filled[0] !== filled[1];
+  const roles = filled.map(columnRoleOf).filter(Boolean);
+  // A word beside its translation has one role twice, as in "question, pregunta".
+  const translated = new Set(roles).size === 1 && !['language', 'topic'].includes(roles[0] ?? '');
+  if (roles.length >= 2) return !translated && roles.length * 3 >= filled.length;
+  return (
+    /^(definition|meaning|translation|answer|description)s?$/i.test(filled[1] ?? '') &&
+    isLabel(filled[0] ?? '', filled[1] ?? '')
+  );
+}
+
+/** An unknown heading is short, and is capitalised like the known one beside it. */
+function isLabel(cell: string, known: string): boolean {
+  const capitalised = (text: string): boolean => /^[A-Z]/.test(text);
+  return (
+    /^[A-Za-z_/ ]{2,24}$/.test(cell) &&
+    capitalised(cell) === capitalised(known) &&
+    (capitalised(cell) || !cell.includes(' '))
+  );
+}

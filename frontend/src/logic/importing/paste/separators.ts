@@ -1,0 +1,40 @@
+export type Pair = { front: string; back: string };
+/** Splits at the first separator, since nothing in pasted text is quoted. Null if there is none. */
+export type Split = (text: string) => Pair | null;
+
+export const DASH = ' - ';
+export const COLON = ': ';
+/** What tabs often become on their way through a chat. */
+export const SPACES = '  ';
+/** Stays with the front. */
+export const QUESTION_MARK = '? ';
+
+/** The forms that people type, tried in turn. Spaces keep "X-ray" and "7:30" whole. */
+const FORMS = new Map<string, RegExp[]>([
+  [DASH, [/\s[-–—−]{1,2}(\s|$)/, /—{1,2}|[-–]\s(?!and |or |und |oder )|\s[-–](?=[^\d\s])/]],
+  [COLON, [/:(\s|$)|：/]],
+  [SPACES, [/\s{2,}/]],
+  [QUESTION_MARK, [/(?<=\?)\s|(?<=？)/]],
+  [',', [/[,，]/]],
+  [';', [/[;；]/]],
+]);
+
+export function splitter(separator: string): Split {
+  const forms = FORMS.get(separator);
+  const at = (text: string, index: number, length: number): Pair => ({
+    front: text.slice(0, index).trim(),
+    back: text.slice(index + length).trim(),
+  });
+  return (text) => {
+    if (!forms) {
+      // The space added finds " = " at the end of a line that lacks its back.
+      const index = `${text} `.indexOf(separator);
+      return index < 0 ? null : at(text, index, separator.length);
+    }
+    for (const form of forms) {
+      const found = form.exec(text);
+      if (found) return at(text, found.index, found[0].length);
+    }
+    return null;
+  };
+}

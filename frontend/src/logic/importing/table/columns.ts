@@ -1,0 +1,82 @@
+import { shareOf } from '../counting';
+import { roleOf, type Role } from '../headings';
+import { SAMPLE_ROWS, type Table } from './table';
+
+/** Which columns, counted from 0, make a card. */
+export type Mapping = { front: number; back: number; example: number | null };
+
+export type Column = {
+  index: number;
+  name: string | null;
+  role: Role | undefined;
+  /** Its cells in the first rows. */
+  cells: string[];
+};
+
+const MAX_COLUMNS = 50;
+const HAN = /[\u4e00-\u9fff]/;
+const READING = /^[\u3040-\u30ff]+$|[a-z][1-5]$|[āēīōūǖǎěǐǒǔǚǘǜàèìòùáíóú]/;
+
+/** The columns that the user can choose from. There are always two. */
+export function columnsOf(table: Table): Column[] {
+  const names = table.firstRowIsHeader ? (table.rows[0] ?? []) : table.declaredNames;
+  const rows = table.rows.slice(table.firstRowIsHeader ? 1 : 0, SAMPLE_ROWS);
+  const width = Math.min(Math.max(names.length, ...rows.map((cells) => cells.length)), MAX_COLUMNS);
+  const all = Array.from({ length: width + table.reserved.size + 2 }, (_, index) => ({
+    index,
+    name: names[index] || null,
+    role: roleOf(names[index] ?? ''),
+    cells: rows.map((cells) => cells[index] ?? ''),
+  })).filter(({ index }) => !table.reserved.has(index));
+  const used = all.filter(({ name, cells }) => name || cells.some(Boolean));
+  return used.length >= 2 ? used : [...used, ...all.filter((column) => !used.includes(column))].slice(0, 2);
+}
+
+export function defaultMapping(table: Table): Mapping {
+  const columns = columnsOf(table);
+  const texts = columns.filter((column) => column.role !== 'bookkeeping' && holdsText(column, table));
+  const pool = texts.length >= 2 ? texts : columns;
+  const named = (role: Role, others: Column[]): Column | undefined =>
+    others.find((column) => column.role === role);
+  const plain = (others: Column[]): Column[] =>
+    others.filter(({ role }) => role !== 'aside' && role !== 'example');
+
+  const gapped = pool.find(({ cells }) => shareOf(cells, (cell) => cell.includes('{{c1::')) > 0.5);
+  const namedBack = named('back', pool);
+  const fronts = pool.filter((column) => column !== namedBack);
+  const front = (gapped ?? named('front', fronts) ?? plain(fronts)[0] ?? fronts[0]) as Column;
+
+  const others = pool.filter((column) => column !== front);
+  const backs = plain(others).filter((column) => !restates(column, front));
+  const back = (named('back', others) ??
+    backs.find(({ index }) => index > front.index) ??
+    backs[0] ??
+    others[0]) as Column;
+  const example = named(
+    'example',
+    columns.filter((column) => column !== front && column !== back),
+  );
+  return { front: front.index, back: back.index, example: example?.index ?? null };
+}
+
+/** Whether a column is the front again: in another spelling, or as the kana or pinyin of its characters. */
+function restates({ cells }: Column, front: Column): boolean {
+  const isReading = (cell: string, row: number): boolean =>
+    HAN.test(front.cells[row] ?? '') && READING.test(cell);
+  return shareOf(cells, (cell, row) => cell === front.cells[row] || isReading(cell, row)) >= 0.4;
+}
+
+/** False for a column of row numbers, of media, of one repeated value or of next to nothing. */
+function holdsText({ cells, role }: Column, table: Table): boolean {
+  if (role === 'front' || role === 'back') return true;
+  const counts =
+    cells.length > 1 &&
+    shareOf(
+      cells,
+      (cell, row) => /^\d+\.?$/.test(cell) && (row === 0 || parseInt(cell) > parseInt(cells[row - 1] ?? '')),
+    ) > 0.9;
+  const isMedia = (cell: string): boolean =>
+    table.markup !== 'none' && /^(<img[^>]*>|\[sound:[^\]]*\])$/.test(cell);
+  const repeats = cells.length >= 5 && new Set(cells).size === 1;
+  return !counts && !repeats && shareOf(cells, (cell) => cell && !isMedia(cell)) > 0.2;
+}

@@ -1,0 +1,114 @@
+import Papa from 'papaparse';
+import type { Checkpoint } from '../../common/checkpoint';
+import { refuseTooManyRows } from '../imported';
+import { endOfLine } from '../text';
+
+export type Dialect = {
+  delimiter: string;
+  /** Quotation marks are ordinary characters, as in a hand-made TSV. */
+  literalQuotes: boolean;
+  /** Cells have spaces before their opening quotes: `one, "two, three"`. */
+  paddedQuotes: boolean;
+};
+
+const CHUNK = 16 * 1024;
+/** `tidyText` has removed this character from the text, so it can stand in for a stray quote. */
+const STRAY_QUOTE = '\0';
+
+export function dialectOf(text: string, sample: string, delimiter: string): Dialect {
+  const tight = new RegExp(`[^${delimiter}\\s][${delimiter}]"[^"]`);
+  return {
+    delimiter,
+    literalQuotes: delimiter === '\t' && hasOnlyStrayQuotes(text),
+    paddedQuotes:
+      delimiter !== ' ' &&
+      new RegExp(`[${delimiter}] +"`).test(withoutQuotedCells(sample, delimiter)) &&
+      !tight.test(sample),
+  };
+}
+
+function withoutQuotedCells(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`(^|[${delimiter}])"[^"]*(?:""[^"]*)*"`, 'gm'), '$1');
+}
+
+/** True if the first telling quote is one that no spreadsheet would write. A plain quoted cell tells nothing. */
+function hasOnlyStrayQuotes(text: string): boolean {
+  const isEdge = (character = '\n'): boolean => character === '\t' || character === '\n';
+  let stray = false;
+  for (let open = text.indexOf('"'), seen = 0; open >= 0 && seen < 2000; seen += 1) {
+    let close = text.indexOf('"', open + 1);
+    while (close >= 0 && text[close + 1] === '"') close = text.indexOf('"', close + 2);
+    const inside =
+      isEdge(text[open - 1]) && close >= 0 && isEdge(text[close + 1]) ? text.slice(open + 1, close) : null;
+    const swallowsRows = inside?.includes('\t') && inside.includes('\n');
+    if (inside === null || swallowsRows) stray = true;
+    else if (/["\n]/.test(inside)) return false;
+    open = text.indexOf('"', (inside === null || swallowsRows ? open : close) + 1);
+  }
+  return stray;
+}
+
+/** Splits tidy text into rows of cells. A misplaced quote spoils no line but its own. */
+export async function readRows(text: string, dialect: Dialect, checkpoint: Checkpoint): Promise<string[][]> {
+  const rows: string[][] = [];
+  // The chunk grows while it reads well and shrinks at a fault, so that many faults still take linear time.
+  let size = CHUNK;
+  for (let start = 0; start < text.length;) {
+    await checkpoint(start, text.length);
+    refuseTooManyRows(rows.length);
+    const end = endOfLine(text, start + size);
+    const chunk = text.slice(start, end);
+    const { data, errors } = parse(chunk, dialect);
+    const fault = errors[0];
+    const sound = data.slice(0, fault ? fault.row : chunk.endsWith('\n') ? -1 : undefined);
+    for (const row of sound) rows.push(row);
+    if (!fault) {
+      start = end;
+      size = Math.min(size * 2 + 1, CHUNK);
+    } else if (sound.length > 0) {
+      start += lengthOfLines(chunk, sound.length + sound.flat().join('').split('\n').length - 1);
+      size = 0;
+    } else if (fault.code === 'MissingQuotes' && end < text.length) {
+      size = chunk.length * 2;
+    } else {
+      const line = text.slice(start, endOfLine(text, start));
+      rows.push(readFaultyLine(line.trimEnd(), dialect));
+      start += line.length;
+      size = 0;
+    }
+  }
+  return rows;
+}
+
+function lengthOfLines(text: string, count: number): number {
+  let length = 0;
+  for (let line = 0; line < count; line += 1) length = endOfLine(text, length);
+  return length;
+}
+
+function parse(
+  text: string,
+  { delimiter, literalQuotes, paddedQuotes }: Dialect,
+): Papa.ParseResult<string[]> {
+  const padding =
+    paddedQuotes && new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*") *(?=[${delimiter}]|$)`, 'gm');
+  // Papa's own guesses at the delimiter and the line ending take quadratic time on Hermes.
+  return Papa.parse<string[]>(padding ? text.replace(padding, '$1$2') : text, {
+    delimiter,
+    newline: '\n',
+    fastMode: literalQuotes || undefined,
+  });
+}
+
+function readFaultyLine(line: string, dialect: Dialect): string[] {
+  const closes = ({ data, errors }: Papa.ParseResult<string[]>): string[] | undefined =>
+    errors.some(({ code }) => code === 'MissingQuotes') || (data[0]?.length ?? 0) < 2 ? undefined : data[0];
+  // Quotes left undoubled inside a quoted cell, as in "He said "no" twice", still give the right cells.
+  const lenient = parse(line, dialect);
+  const opening = line.lastIndexOf('"', (lenient.errors[0]?.index ?? 1) - 1);
+  const cells =
+    closes(lenient) ??
+    closes(parse(line.slice(0, opening) + STRAY_QUOTE + line.slice(opening + 1), dialect)) ??
+    line.split(dialect.delimiter);
+  return cells.map((cell) => cell.replace(STRAY_QUOTE, '"'));
+}

@@ -1,0 +1,55 @@
+// npm run -s cards -- [--paste] FILE...
+// Runs the app's own import code with the default column mapping, and prints one line of JSON per file.
+import { readFile as readBytes, stat } from 'node:fs/promises';
+import { basename, resolve } from 'node:path';
+import { unwatched } from '../src/logic/common/checkpoint';
+import { explain, UserError } from '../src/logic/common/errors';
+import { decodeText } from '../src/logic/importing/decodeText';
+import { requireCards, type Imported } from '../src/logic/importing/imported';
+import { NEEDS_PAIRS, readPaste } from '../src/logic/importing/paste/readPaste';
+import { NEEDS_TWO_COLUMNS, readFile } from '../src/logic/importing/readFile';
+import { openNodeSqliteBytes } from './nodeSqlite';
+
+async function importFile(path: string, asPaste: boolean): Promise<Imported> {
+  const found = await stat(path).catch(() => null);
+  if (!found?.isFile()) throw new UserError(`There is no file at ${path}.`);
+  if (asPaste)
+    return requireCards(await readPaste(decodeText(await readBytes(path)), null, unwatched), NEEDS_PAIRS);
+  if (/\.pdf$/i.test(path)) return (await import('./pdfCards')).readPdfFile(path);
+  const file = { name: basename(path), size: found.size, read: () => readBytes(path) };
+  return requireCards(await readFile(file, openNodeSqliteBytes, unwatched), NEEDS_TWO_COLUMNS);
+}
+
+function report({ cards, skipped }: Imported): object {
+  return {
+    cards: cards.map(({ front, back, example, frontPicture, backPicture }) => ({
+      front,
+      back,
+      example: example ?? null,
+      image: Boolean(frontPicture ?? backPicture),
+    })),
+    skipped,
+  };
+}
+
+async function main(args: string[]): Promise<void> {
+  const paths = args.filter((arg) => arg !== '--paste');
+  if (paths.length === 0 || paths.some((path) => path.startsWith('--'))) {
+    console.error('usage: npm run -s cards -- [--paste] FILE...');
+    process.exitCode = 2;
+    return;
+  }
+  for (const path of paths) {
+    // npm starts a script in the project's root, wherever the user typed the command.
+    const result = await importFile(
+      resolve(process.env.INIT_CWD ?? '.', path),
+      args.includes('--paste'),
+    ).then(report, (error: unknown) => {
+      process.exitCode = 1;
+      return { error: explain(error) };
+    });
+    console.log(JSON.stringify(result));
+  }
+}
+
+void main(process.argv.slice(2));
