@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import JSZip from 'jszip';
 import { Cancelled } from '../../src/logic/common/checkpoint';
 import { renderCloze } from '../../src/logic/importing/anki/cloze';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Cancelled, unwatched } from '../../src/logic/common/checkpoint';
 import { readPaste } from '../../src/logic/importing/paste/readPaste';
 import { importPaste, sides } from './helpers';

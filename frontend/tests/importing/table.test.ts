@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import JSZip from 'jszip';
 import Papa from 'papaparse';
 import { Cancelled, unwatched } from '../../src/logic/common/checkpoint';

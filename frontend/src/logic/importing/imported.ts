@@ -23,7 +23,11 @@ export function textCard(front: string, back: string, example?: string): DraftCa
 }
 
 /** `cause` is a sentence that tells the user why, or what to do. */
+export function noCardsMessage(cause: string): string {
+  return `There are no cards here. ${cause}`;
+}
+
 export function requireCards(imported: Imported, cause: string): Imported {
-  if (imported.cards.length === 0) throw new UserError(`There are no cards here. ${cause}`);
+  if (imported.cards.length === 0) throw new UserError(noCardsMessage(cause));
   return imported;
 }

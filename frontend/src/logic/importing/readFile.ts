@@ -10,10 +10,10 @@ import { stage } from './pacing';
 import { guessLayout } from './paste/layout';
 import { readPaste } from './paste/readPaste';
 import type { PickedFile } from './pickedFile';
-import { defaultMapping, type Mapping } from './table/columns';
+import { defaultMapping, type MappedTable } from './table/columns';
 import { guessDelimiter } from './table/delimiter';
 import { readPreamble } from './table/preamble';
-import { readTable, type Table } from './table/table';
+import { readTable } from './table/table';
 import { tableCards } from './table/tableCards';
 import { sampleOf, tidyText } from './text';
 
@@ -21,7 +21,7 @@ export type FileCards = Imported & {
   name: string;
   source: DeckSource;
   /** For CSV and TSV: what the cards were made from, so that the user can map the columns again. */
-  columns?: { table: Table; mapping: Mapping };
+  columns?: MappedTable;
 };
 
 export const NEEDS_TWO_COLUMNS = 'Each row needs a front and a back, in two columns.';

@@ -5,6 +5,8 @@ import { SAMPLE_ROWS, type Table } from './table';
 /** Which columns, counted from 0, make a card. */
 export type Mapping = { front: number; back: number; example: number | null };
 
+export type MappedTable = { table: Table; mapping: Mapping };
+
 export type Column = {
   index: number;
   name: string | null;
@@ -57,6 +59,17 @@ export function defaultMapping(table: Table): Mapping {
     columns.filter((column) => column !== front && column !== back),
   );
   return { front: front.index, back: back.index, example: example?.index ?? null };
+}
+
+/** Gives a side another column. Taking the other side's column swaps the two. */
+export function withColumn(mapping: Mapping, side: 'front' | 'back', column: number): Mapping {
+  const other = side === 'front' ? 'back' : 'front';
+  return {
+    ...mapping,
+    [side]: column,
+    [other]: mapping[other] === column ? mapping[side] : mapping[other],
+    example: mapping.example === column ? null : mapping.example,
+  };
 }
 
 /** Whether a column is the front again: in another spelling, or as the kana or pinyin of its characters. */

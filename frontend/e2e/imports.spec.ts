@@ -1,0 +1,127 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import type { Phone } from './support/phone';
+import { expect, test } from './support/test';
+
+const SHAPES = readFileSync(join(__dirname, '../tests/importing/fixtures/shapes.apkg'));
+
+async function chooseFile(phone: Phone, name: string, content: string | Buffer) {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.press(/^Choose (a|another) file$/);
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+async function openImport(phone: Phone, kind: 'Import file' | 'Paste text') {
+  await phone.setUp();
+  await phone.tab('Decks');
+  await phone.press(kind);
+}
+
+const previews = (phone: Phone) => phone.page.getByTestId('preview-card');
+
+async function expectAccessible(phone: Phone) {
+  const { violations } = await new AxeBuilder({ page: phone.page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations.map(({ id }) => id)).toEqual([]);
+}
+
+test('check 9: a CSV of 10 rows, 2 without backs, gives a deck of 8 and "2 rows skipped"', async ({
+  phone,
+}) => {
+  await openImport(phone, 'Import file');
+  const rows = [
+    'rot,red',
+    'blau,',
+    'grün,green',
+    'gelb,yellow',
+    'weiß,white',
+    'grau',
+    'braun,brown',
+    'rosa,pink',
+    'lila,purple',
+    'schwarz,black',
+  ];
+  await chooseFile(phone, 'colours.csv', rows.join('\r\n'));
+  await expect(phone.text('2 rows skipped')).toBeVisible();
+  await expect(previews(phone)).toHaveCount(5);
+  await phone.saveDeck('Colours');
+  await expect(phone.text(/\b8 cards/)).toBeVisible();
+
+  await phone.startBreak();
+  await expect(phone.front).toContainText('rot');
+  await phone.flip();
+  await expect(phone.back).toContainText('red');
+});
+
+test('a current Anki deck shows each picture on its own side in a break', async ({ phone }) => {
+  await openImport(phone, 'Import file');
+  await chooseFile(phone, 'export.apkg', SHAPES);
+  await expect(phone.text(/progress in Anki is not imported/)).toBeVisible();
+  await expect(phone.page.getByRole('textbox', { name: 'Deck name' })).toHaveValue('Shapes');
+  await phone.saveDeck('Shapes');
+
+  await phone.startBreak();
+  await expect(phone.front).toContainText('Which shape is this?');
+  await expect(phone.front.locator('img')).toHaveJSProperty('naturalWidth', 120);
+  await phone.flip();
+  await expect(phone.back).toContainText('A circle');
+
+  await phone.swipe();
+  await expect(phone.front).toContainText('Draw a rhombus');
+  await expect(phone.front.locator('img')).toHaveCount(0);
+  await phone.flip();
+  await expect(phone.back.locator('img')).toHaveJSProperty('naturalWidth', 120);
+});
+
+test('columns can be mapped again', async ({ phone }) => {
+  await openImport(phone, 'Import file');
+  await chooseFile(phone, 'words.tsv', 'Mot\tSens\tOù\nchat\tcat\tLe chat dort.');
+  await expect(previews(phone)).toHaveCount(2);
+  await phone.press('Change columns');
+  await phone.page.getByRole('checkbox', { name: 'The first row names the columns' }).click();
+  const choose = (group: string, column: RegExp) =>
+    phone.page.getByRole('radiogroup', { name: group }).getByRole('radio', { name: column }).click();
+  await choose('Front', /Sens/);
+  await choose('Example', /Où/);
+  await expect(previews(phone)).toHaveText(['catchatLe chat dort.']);
+  await expectAccessible(phone);
+});
+
+test('a bad file names its fault, and a cancelled one leaves no deck', async ({ phone }) => {
+  await openImport(phone, 'Import file');
+  await chooseFile(phone, 'half.apkg', SHAPES.subarray(0, 20_000));
+  await expect(phone.page.getByRole('alert')).toContainText('damaged');
+  await chooseFile(phone, 'huge.apkg', Buffer.alloc(21 * 2 ** 20));
+  await expect(phone.page.getByRole('alert')).toContainText('without media');
+
+  await chooseFile(phone, 'long.csv', 'one,two\n'.repeat(300_000));
+  await phone.press('Save 300,000 cards');
+  await phone.press('Cancel');
+  await expect(phone.button('Save 300,000 cards')).toBeEnabled();
+  await phone.press('Back');
+  await phone.paste('cat - gato', 'Later');
+  await expect(phone.page.getByRole('switch', { name: /in the session/ })).toHaveCount(1);
+});
+
+test('pasted text shows its separator, takes another, and is not lost by going back', async ({ phone }) => {
+  await openImport(phone, 'Paste text');
+  const box = phone.page.getByRole('textbox', { name: 'Your text' });
+  await box.fill('It rained all day.');
+  await expect(phone.text(/no cards here/)).toBeVisible();
+  await expect(phone.button('Save 0 cards')).toBeDisabled();
+
+  await box.fill('ser - yo: soy\nir - yo: voy');
+  await expect(phone.text('Separator: Dash')).toBeVisible();
+  await phone.press('Change separator');
+  await phone.choose('Colon');
+  await expect(previews(phone)).toHaveText(['ser - yosoy', 'ir - yovoy']);
+  await expectAccessible(phone);
+
+  await phone.press('Back');
+  await phone.press('Keep editing');
+  await phone.saveDeck('Verbs');
+  await phone.startBreak();
+  await expect(phone.front).toContainText('ser - yo');
+});
