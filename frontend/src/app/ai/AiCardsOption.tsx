@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
@@ -10,7 +9,9 @@ import Words from '../../components/Words';
 import { findAiLanguage } from '../../logic/ai/languages';
 import { NOT_READY, UNSUPPORTED_LANGUAGE } from '../../logic/ai/localModel';
 import { choosePassages, type Passage } from '../../logic/ai/passages';
+import { counted } from '../../logic/common/wording';
 import type { DraftCard } from '../../logic/library/model';
+import { useRoutes } from '../routes';
 import { useAiCards } from './useAiCards';
 import { useModelState } from './useModelState';
 
@@ -26,7 +27,7 @@ const TITLE = 'Add AI summaries/questions';
 const NO_PROSE = 'This PDF has too little running text for the AI.';
 
 export default function AiCardsOption({ lang, passages, onCards, onBusy }: Props): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useRoutes();
   const [model, modelJob] = useModelState();
   const { chosen, available } = useMemo(() => choosePassages(passages), [passages]);
   const [run, switchTo] = useAiCards({ lang, passages: chosen, onCards, onBusy });
@@ -70,7 +71,7 @@ export default function AiCardsOption({ lang, passages, onCards, onBusy }: Props
       {run.status === 'written' && (
         <Notice
           kind="info"
-          title={`${run.cardCount || 'No'} AI ${run.cardCount === 1 ? 'card' : 'cards'} written`}
+          title={`${counted(run.cardCount, 'AI card')} written`}
           text={
             run.cardCount > 0
               ? 'AI-written cards can contain mistakes. Check them against the document.'

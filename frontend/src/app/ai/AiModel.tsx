@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Linking } from 'react-native';
 import Button from '../../components/Button';
@@ -8,11 +7,12 @@ import Screen from '../../components/Screen';
 import { useServices } from '../../components/useServices';
 import Words from '../../components/Words';
 import { AI_LANGUAGE_NAMES } from '../../logic/ai/languages';
+import { useRoutes } from '../routes';
 import DownloadControls from './DownloadControls';
 import { useModelState } from './useModelState';
 
 export default function AiModel(): ReactElement {
-  const navigation = useNavigation();
+  const navigation = useRoutes();
   const { start, pause, remove, licenceUrl } = useServices().modelDownload;
   const [state, job] = useModelState();
   const [askingToDelete, setAskingToDelete] = useState(false);

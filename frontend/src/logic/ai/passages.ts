@@ -1,5 +1,6 @@
 import { isMostlyWords, sentencesOf, tidy, weightOf } from './text';
 
+/** A paragraph to the line. */
 export type Passage = { page: number; text: string };
 
 /** Sizes are in letters of an alphabet: see `weightOf`. */
@@ -17,7 +18,8 @@ function piecesOf(sentence: string): string[] {
 function splitPage({ page, text }: Passage): Passage[] {
   const parts: string[] = [];
   let room = 0;
-  for (const piece of sentencesOf(tidy(text)).flatMap(piecesOf)) {
+  const paragraphs = text.split('\n').map(tidy).filter(Boolean).join('\n');
+  for (const piece of sentencesOf(paragraphs).flatMap(piecesOf)) {
     const weight = weightOf(piece);
     if (weight > room) {
       parts.push('');

@@ -39,7 +39,7 @@ export function summaryRequest(passage: string, language: string): ModelRequest 
 
 /** The passage's sentences that could be the back of a card. */
 export function possibleAnswers(passage: string): string[] {
-  const sentences = sentencesOf(asPlainText(passage)).map((sentence) => sentence.replace(/^•/, '').trim());
+  const sentences = sentencesOf(asPlainText(passage)).map((sentence) => sentence.trim());
   return [...new Set(sentences)].filter(
     (sentence) =>
       weightOf(sentence) >= MIN_ANSWER &&

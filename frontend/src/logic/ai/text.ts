@@ -6,7 +6,7 @@ export const weightOf = (text: string): number => text.length + (text.match(DENS
 export const tidy = (text: string): string => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
 /** A full stop after an initial or a title ("Dr."), or before a small letter, ends no sentence. */
-const SENTENCE_END = /(?:(?<!(?:^|[\s.(])\p{Lu}\p{Ll}?)\.|[!?؟])\s(?!\p{Ll})|[。！？]|\s(?=•)/gu;
+const SENTENCE_END = /(?:(?<!(?:^|[\s.(])\p{Lu}\p{Ll}?)\.|[!?؟])\s(?!\p{Ll})|[。！？]\n?|\n/gu;
 
 /** Each piece keeps its closing mark and the space after it. */
 export const sentencesOf = (text: string): string[] =>
