@@ -21,6 +21,8 @@ export type Graphics = {
   figures: Figure[];
   /** Horizontal strokes and edges, which may part the rows of a table. */
   rules: Box[];
+  /** Upright ones, which may part its columns. */
+  dividers: Box[];
   /** Tiny shapes, which may be bullets. */
   dots: Box[];
 };
@@ -49,7 +51,7 @@ export type Line = Box & {
 };
 
 /** A right-to-left page is mirrored, so that every later step reads from the left. */
-export type Page = Omit<DrawnPage, 'spans' | 'dots'> & { mirrored: boolean; lines: Line[] };
+export type Page = Omit<DrawnPage, 'spans' | 'dots' | 'dividers'> & { mirrored: boolean; lines: Line[] };
 
 /** A part of a page to draw as a card's picture. */
 export type Region = Box & { page: number; rotation: number };

@@ -5,6 +5,9 @@ import { sum } from '../statistics';
 import { endsWithColon, joinSentences, joinWrapped, LOST_SIGN, sentencesOf } from '../text';
 import type { PdfCard, Point, Topic } from './topic';
 
+/** What is left over for a further card is not worth one below this length. */
+const SHORTEST_SEQUEL = 50;
+
 /** As many whole sentences as fit. A first sentence that is too long is cut at a word. */
 function shortened(text: string, room: number): string {
   if (text.length <= room) return text;
@@ -90,6 +93,7 @@ export function cardsOf({ front, page, points, pictures, mostCards }: Topic): Pd
         : undefined;
     const leadsToPicture = picture && part.filter((point) => endsWithColon(point.text)).length <= 1;
     const back = backOf(leadsToPicture ? part : withoutLooseEnd(part));
-    return back === '' && !picture ? [] : [{ front, back, page: source, picture }];
+    const isRemnant = back.length < (index === 0 ? 1 : SHORTEST_SEQUEL);
+    return isRemnant && !picture ? [] : [{ front, back, page: source, picture }];
   });
 }

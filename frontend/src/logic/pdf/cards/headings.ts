@@ -38,6 +38,20 @@ export function headingRank(
   const hasOwnFont = paragraph.font !== next.font && next.font === body.font;
   const isFollowedByMore =
     wordCount(next.text) >= Math.max(words + 3, 5) || (next.marker !== null && !marker);
+  const opensIndent =
+    next.marker === null && next.left > paragraph.left + size && next.left < paragraph.left + size * 5;
   const isShort = words <= (hasOwnFont ? 12 : endsWithColon(text) ? 3 : 6);
-  return isShort && isFollowedByMore && (standsAlone || hasOwnFont) ? size : null;
+  const isAnswer = previous?.type === 'paragraph' && isQuestion(previous.text) && !hasOwnFont;
+  const isSetApart = (opensIndent && words <= 4) || (isFollowedByMore && (standsAlone || hasOwnFont));
+  return isShort && isSetApart && !isAnswer ? size : null;
 }
+
+/** A document's first line names it even when nothing sets it apart. */
+export const isTitleLike = (first: Paragraph): boolean =>
+  first.lineCount === 1 &&
+  first.marker === null &&
+  canBeFront(first.text) &&
+  wordCount(first.text) <= 12 &&
+  !endsSentence(first.text) &&
+  !startsLowerCase(first.text) &&
+  !entryIn(first);

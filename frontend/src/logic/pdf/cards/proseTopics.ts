@@ -9,7 +9,7 @@ import {
   startsLowerCase,
   wordCount,
 } from '../text';
-import { headingRank } from './headings';
+import { headingRank, isTitleLike } from './headings';
 import { createTableReader } from './tableTopics';
 import { canBeFront, definitionsIn, type Entry, entryIn, isListedEntry } from './terms';
 import { bareHeading, pointOf, qualified, type Topic, topicOf } from './topic';
@@ -119,13 +119,14 @@ export function proseTopics(pageBlocks: Block[], body: BodyStyle): Topic[] {
     const { page, text } = paragraph;
     const open = (front: string, back: string): void =>
       void (entry = { topic: add(topicOf(front, page, back)), paragraph });
-    const asked = questionIn(paragraph);
-    if (asked) return open(asked.question, asked.answer);
 
     const found = entryIn(paragraph, inList);
     // In a word list, "Date" and "Note" are words like any other.
     const isVocabulary = found && inList && !/^ ?[:：]/.test(text.slice(found.term.length));
-    if (!isVocabulary && belongsToEntry(paragraph, found)) {
+    if (isVocabulary) return open(found.term, found.definition);
+    const asked = questionIn(paragraph);
+    if (asked) return open(asked.question, asked.answer);
+    if (belongsToEntry(paragraph, found)) {
       const isAnswer = entry!.topic.points.length === 0;
       return void entry!.topic.points.push({
         ...pointOf(paragraph),
@@ -134,7 +135,6 @@ export function proseTopics(pageBlocks: Block[], body: BodyStyle): Topic[] {
     }
     entry = null;
     const isSmall = paragraph.size < body.size * 0.85;
-    if (isVocabulary) return open(found.term, found.definition);
     if (
       found &&
       (PARTICULARS.test(found.term) || HOUSEKEEPING.test(found.term)) &&
@@ -156,7 +156,7 @@ export function proseTopics(pageBlocks: Block[], body: BodyStyle): Topic[] {
     if (isFootnote || isByline) return;
     section?.topic.points.push(pointOf(paragraph));
     for (const { term, definition } of definitionsIn(text)) {
-      if (term.toLowerCase() !== section?.title.toLowerCase()) add(topicOf(term, page, definition));
+      if (!section?.title.toLowerCase().endsWith(term.toLowerCase())) add(topicOf(term, page, definition));
     }
   }
 
@@ -174,7 +174,11 @@ export function proseTopics(pageBlocks: Block[], body: BodyStyle): Topic[] {
   blocks.forEach((block, index) => {
     const [previous, next] = [blocks[index - 1], blocks[index + 1]];
     const inList = isListedEntry(blocks, index);
-    const rank = block.type === 'paragraph' && !inList ? headingRank(block, previous, next, body) : null;
+    const rank =
+      block.type === 'paragraph' && !inList
+        ? (headingRank(block, previous, next, body) ??
+          (index === 0 && isTitleLike(block) ? block.size : null))
+        : null;
     if (block.type === 'paragraph' && rank !== null) return openSection(block, rank);
     if (sections.at(-1)?.ignored) return;
     if (block.type === 'table') readTable(block).forEach(add);

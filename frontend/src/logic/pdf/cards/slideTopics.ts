@@ -8,7 +8,17 @@ import { endsSentence, endsWithColon, fingerprint, isQuestion, letterCount, word
 import { createTableReader } from './tableTopics';
 import { canBeFront, entryIn } from './terms';
 import { bareHeading, type Point, pointOf, qualified, type Topic, topicOf } from './topic';
-import { ASIDE, CAPTION, DEPENDENT, GLOSSARY, HOUSEKEEPING, OF_WHOLE_TALK, PARTICULARS } from './vocabulary';
+import {
+  ASIDE,
+  CAPTION,
+  CLASSWORK,
+  CLAUSE_WORD,
+  DEPENDENT,
+  GLOSSARY,
+  HOUSEKEEPING,
+  OF_WHOLE_TALK,
+  PARTICULARS,
+} from './vocabulary';
 
 type Slide = { page: number; title: string; paragraphs: Paragraph[]; others: (Illustration | Table)[] };
 
@@ -115,7 +125,8 @@ function ownTopic(
   const label = entry?.term ?? bareHeading(head.text);
   if (ASIDE.test(label) || !canBeFront(label)) return null;
   const words = wordCount(entry?.definition ?? '') + sum(under, (point) => wordCount(point.text));
-  const isSubheading = isQuestion(label) || (wordCount(label) <= 6 && !endsSentence(label));
+  const isSubheading =
+    isQuestion(label) || (wordCount(label) <= 6 && !endsSentence(label) && !CLAUSE_WORD.test(label));
   if (words < 4 || !(entry || (isSubheading && isCrowded))) return null;
   const topic = topicOf(qualified(context, label), head.page, entry?.definition);
   const shallowest = Math.min(...under.map((point) => point.depth));
@@ -162,10 +173,16 @@ export function slideTopics(pages: LaidOutPage[]): Topic[] {
   const talk = onCover
     .filter((one) => canBeFront(one.text) && one.text.length < 60)
     .sort((a, b) => b.size - a.size)[0]?.text;
+  const titles = new Set(slides.map((slide) => fingerprint(slide.title)));
+  const isAgenda = ({ page, title, paragraphs }: Slide): boolean =>
+    (page === 2 && title === talk && paragraphs.every((one) => wordCount(one.text) <= 6)) ||
+    (page <= 4 &&
+      paragraphs.length >= 3 &&
+      share(paragraphs, (one) => titles.has(fingerprint(bareHeading(one.text)))) > 0.5);
   let subject = talk;
   return slides.flatMap((slide, index) => {
     const { title } = slide;
-    if (isCover(slide) || HOUSEKEEPING.test(title)) return [];
+    if (isCover(slide) || isAgenda(slide) || HOUSEKEEPING.test(title) || CLASSWORK.test(title)) return [];
     const leans = DEPENDENT.test(title) || ASIDE.test(title);
     if (!leans && title !== '') subject = title;
     if (isStepTowards(slide, slides[index + 1])) return [];

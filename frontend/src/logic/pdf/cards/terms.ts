@@ -39,6 +39,9 @@ export function entryIn({ text, lead, face }: Paragraph, inList = false): Entry 
       return { term: boldTerm, definition: rest.replace(/^[.:]? /, '') };
     if (/^(?: \([^()]*\))? (?:is|are|refers?|means) /.test(rest)) return { term: boldTerm, definition: text };
   }
+  if (inList && term === '' && isTerm(boldTerm, 6) && text.startsWith(boldTerm)) {
+    return { term: boldTerm, definition: text.slice(boldTerm.length).replace(/^[\s,.]+/, '') };
+  }
   const isDashed = /^ ?[–—]/.test(text.slice(term.length));
   const isPhrase =
     isTerm(term, isDashed ? 6 : 4) && !CLAUSE_WORD.test(term) && !/[,?]/.test(term.replace(/\(.*\)/, ''));
@@ -49,8 +52,10 @@ export function entryIn({ text, lead, face }: Paragraph, inList = false): Entry 
 export function isListedEntry(blocks: Block[], index: number): boolean {
   const separatorAt = (at: number): string | undefined => {
     const block = blocks[at];
-    const [, term, definition] = (block?.type === 'paragraph' && SEPARATED.exec(block.text)) || [];
-    return term && definition && (block as Paragraph).text.slice(term.length, -definition.length).trim();
+    if (block?.type !== 'paragraph') return undefined;
+    const [, term, definition] = SEPARATED.exec(block.text) ?? [];
+    if (term && definition) return block.text.slice(term.length, -definition.length).trim();
+    return block.lead !== '' && block.lead !== block.text ? 'bold' : undefined;
   };
   const own = separatorAt(index);
   const matches = (step: number): boolean => separatorAt(index + step) === own;

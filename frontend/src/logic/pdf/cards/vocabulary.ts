@@ -10,7 +10,7 @@ export const HOUSEKEEPING = whole(
     'references?|bibliography|works cited|(?:further|suggested|required) readings?|readings?|see also|external links',
     'acknowledge?ments?|(?:image |photo )?credits|author contributions|funding|competing interests|licen[cs]e',
     '(?:any )?questions|q ?& ?a|thanks?(?: you)?(?: for .*)?|the end|end of .*',
-    'announcements?|administrivia|(?:some |course )?logistics|homework|office hours|grading|reminders?|about me',
+    'announcements?|administrivia|(?:some |course )?logistics|homework|office hours|grading|reminders?|about me|next steps',
     'índice|contenidos?|referencias|bibliograf[ií]a|gracias|preguntas|referências|sumário|obrigad[oa]',
     'sommaire|table des matières|références|bibliographie|merci|remerciements',
     'inhalt(?:sverzeichnis)?|gliederung|literatur(?:verzeichnis)?|quellen|vielen dank.*|indice|grazie',
@@ -98,3 +98,7 @@ export const OF_WHOLE_TALK = whole(
 
 /** Where and when a document was written. */
 export const IMPRINT = /(?:, |، )\p{Nd}{4}$|universi|department|institut|college|school of|\blab\b|\S@\S/iu;
+
+/** Slide titles over a task for the class, which has no answer to learn. */
+export const CLASSWORK =
+  /^(?:(?:in-class |group |class )?(?:exercises?|activity|discussion questions?)|practice|quiz|poll|(?:live )?demo|assignments?|ejercicios?|exercices?|übung(?:en)?)(?:$| ?[\d#:!])/iu;

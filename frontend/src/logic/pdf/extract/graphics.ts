@@ -5,12 +5,14 @@ import type { Figure, Graphics } from '../page';
 import type { PdfPlatform } from './ports';
 
 type PdfJs = PdfPlatform['pdfjs'];
-type Path = Box & { slanted: boolean };
+/** `strokes` are the path's rectangles and its level or upright lines. */
+type Path = Box & { slanted: boolean; strokes: Box[] };
 type Sketch = Box & { paths: number; slanted: number };
 type State = { matrix: number[]; clip: Box };
 
 /** Bounds the work on a page of very many shapes, such as a map. */
 const MAX_SHAPES = 300;
+const MAX_STROKES = 1500;
 
 function boxAround(points: number[], [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0]: number[]): Box {
   const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
@@ -24,6 +26,9 @@ function boxAround(points: number[], [a = 1, b = 0, c = 0, d = 1, e = 0, f = 0]:
 
 function pathOf(steps: number[], numbers: number[], matrix: number[], { OPS }: PdfJs): Path {
   const points: number[] = [];
+  const strokes: Box[] = [];
+  const stroke = (...ends: number[]): void =>
+    void (strokes.length < MAX_STROKES && strokes.push(boxAround(ends, matrix)));
   let slanted = false;
   let at = 0;
   const take = (count: number): number[] => numbers.slice(at, (at += count));
@@ -31,16 +36,19 @@ function pathOf(steps: number[], numbers: number[], matrix: number[], { OPS }: P
     if (step === OPS.rectangle) {
       const [x = 0, y = 0, width = 0, height = 0] = take(4);
       points.push(x, y, x + width, y + height);
+      stroke(x, y, x + width, y + height);
     } else if (step === OPS.moveTo || step === OPS.lineTo) {
       const [x = 0, y = 0] = take(2);
-      slanted ||= step === OPS.lineTo && x !== points.at(-2) && y !== points.at(-1);
+      const isUpright = x === points.at(-2) || y === points.at(-1);
+      if (step === OPS.lineTo && isUpright) stroke(...points.slice(-2), x, y);
+      else slanted ||= step === OPS.lineTo;
       points.push(x, y);
     } else if (step !== OPS.closePath) {
       points.push(...take(step === OPS.curveTo ? 6 : 4));
       slanted = true;
     }
   }
-  return { ...boxAround(points, matrix), slanted };
+  return { ...boxAround(points, matrix), slanted, strokes };
 }
 
 /** Follows the drawing operators to find where each picture and each painted path lands. */
@@ -84,10 +92,10 @@ const mergeSketches = (a: Sketch, b: Sketch): Sketch => ({
 
 export function readGraphics(operators: PDFOperatorList, viewport: PageViewport, pdfjs: PdfJs): Graphics {
   const page = { left: 0, top: 0, right: viewport.width, bottom: viewport.height };
-  const graphics: Graphics = { figures: [], rules: [], dots: [] };
+  const graphics: Graphics = { figures: [], rules: [], dividers: [], dots: [] };
   let sketches: Sketch[] = [];
-  const keep = <Shape>(list: Shape[], shape: Shape): void =>
-    void (list.length < MAX_SHAPES && list.push(shape));
+  const keep = <Shape>(list: Shape[], shape: Shape, most = MAX_SHAPES): void =>
+    void (list.length < most && list.push(shape));
   const isVisible = (box: Box): boolean => widthOf(box) >= 0 && heightOf(box) >= 0;
   const isDot = (box: Box): boolean =>
     Math.min(widthOf(box), heightOf(box)) > 1.5 &&
@@ -98,11 +106,12 @@ export function readGraphics(operators: PDFOperatorList, viewport: PageViewport,
       if (isDot(box)) keep(graphics.dots, box);
       else if (isVisible(box)) keep<Figure>(graphics.figures, { ...box, kind: 'picture', identity });
     },
-    path({ slanted, ...box }) {
+    path({ slanted, strokes, ...box }) {
       if (!isVisible(box)) return;
       if (isDot(box)) keep(graphics.dots, box);
-      else if (!slanted && widthOf(box) > 20) {
-        keep(graphics.rules, { ...box, top: box.bottom });
+      for (const line of slanted ? [] : strokes) {
+        if (widthOf(line) > 20) keep(graphics.rules, { ...line, top: line.bottom }, MAX_STROKES);
+        if (heightOf(line) > 6) keep(graphics.dividers, { ...line, right: line.left }, MAX_STROKES);
       }
       const isBackdrop = areaOf(box) > areaOf(page) / 4 || widthOf(box) > viewport.width * 0.8;
       if (isBackdrop) return;

@@ -18,7 +18,7 @@ const TITLE_BAND = 0.25;
 /** A scanner app may stamp its name or a page number on a scan, as real text. */
 const STAMP_LETTERS = 40;
 
-const NO_GRAPHICS: Graphics = { figures: [], rules: [], dots: [] };
+const NO_GRAPHICS: Graphics = { figures: [], rules: [], dividers: [], dots: [] };
 
 const lettersIn = (spans: Span[]): number => sum(spans, (span) => letterCount(span.text));
 

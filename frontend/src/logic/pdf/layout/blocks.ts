@@ -92,6 +92,11 @@ function blocksOf(page: Page, body: BodyStyle): Block[] {
     };
   }
 
+  /** The limit of a sum, or the number of an equation. */
+  const isScrap = (line: Line): boolean =>
+    (line.face === 'math' && line.size < body.size * 0.8 && line.text.length < 12) ||
+    (line.marker === null && /^\([\w.]{1,4}\)$/.test(line.text));
+
   /** A table of formulas is better seen than read. */
   function tableOf(grid: Grid): Block {
     const bounds = boundsOf(grid.flat(2));
@@ -104,7 +109,13 @@ function blocksOf(page: Page, body: BodyStyle): Block[] {
   }
 
   const blocks = flowsOf(page.lines, page.rules).flatMap((flow): Block[] =>
-    'grid' in flow ? [tableOf(flow.grid)] : paragraphsOf(flow.lines, page.number, body),
+    'grid' in flow
+      ? [tableOf(flow.grid)]
+      : paragraphsOf(
+          flow.lines.filter((line) => !isScrap(line)),
+          page.number,
+          body,
+        ),
   );
   for (const figure of [...unplaced].sort((a, b) => a.top - b.top)) {
     blocks.splice(placeOf(figure, blocks), 0, illustrationOf(figure, figure.kind === 'picture' ? 0 : pad));

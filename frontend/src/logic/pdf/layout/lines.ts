@@ -71,13 +71,13 @@ function lineOf(run: Run, page: DrawnPage, pageIsMirrored: boolean, dots: Box[])
 
 /** Turns a page's spans into lines of ordinary text. */
 export function withLines(drawn: DrawnPage): Page {
-  const { spans, dots, figures, rules, ...frame } = drawn;
+  const { spans, dots, dividers, figures, rules, ...frame } = drawn;
   const isMirrored =
     sum(spans, (span) => rightToLeftCount(span.text)) > sum(spans, (span) => letterCount(span.text)) / 2;
   const turned = <Shape extends Box>(shapes: Shape[]): Shape[] =>
     isMirrored ? shapes.map((shape) => mirrored(shape, drawn.width)) : shapes;
   const bullets = turned(dots);
-  const lines = groupIntoRuns(spans)
+  const lines = groupIntoRuns(spans, dividers)
     .map((run) => lineOf(run, drawn, isMirrored, bullets))
     .filter((line) => line.text !== '')
     .sort((a, b) => a.baseline - b.baseline || a.left - b.left);

@@ -70,7 +70,9 @@ function wrapsOnto(paragraph: Paragraph, above: Line, line: Line, margin: number
     return isFull || hangs || inMidSentence || /[,-]$/.test(above.text);
   }
   if (paragraph.lineCount === 1 && isQuestion(above.text)) return false;
-  const shifts = Math.abs(line.left - above.left) > size * 0.6 && paragraph.lineCount > 1;
+  // Only a paragraph's second line may start elsewhere than the line above, and it is then no lone phrase.
+  const isPhrase = wordCount(line.text) <= 4 && !endsSentence(line.text);
+  const shifts = Math.abs(line.left - above.left) > size * 0.6 && (paragraph.lineCount > 1 || isPhrase);
   return isFull && !shifts;
 }
 

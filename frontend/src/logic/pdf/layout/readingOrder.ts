@@ -48,12 +48,13 @@ function sidesOf(bands: Band[], x: number): [Line[], Line[]] {
   return [lines.filter((line) => line.left < x), lines.filter((line) => line.left > x)];
 }
 
-/** One wide space in a line is no gutter, and nor is a centred line above a short one. */
+/** Wide spaces in a line or two are no gutter, and nor is a centred line above a short one. */
 function standSideBySide(bands: Band[], x: number): boolean {
   const [before, after] = sidesOf(bands, x);
   const [a, b] = [boundsOf(before), boundsOf(after)];
 
-  return a.top < b.bottom && b.top < a.bottom && after.length > 1;
+  const isRiver = after.length <= 2 && b.left - a.right < after[0]!.size * 1.5;
+  return a.top < b.bottom && b.top < a.bottom && after.length > 1 && !isRiver;
 }
 
 /** Cuts a page at its gutters until only single columns and tables are left. */

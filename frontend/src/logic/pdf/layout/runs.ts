@@ -1,3 +1,4 @@
+import { type Box, touches } from '../geometry';
 import type { Span } from '../page';
 
 /** Spans that follow each other closely on one baseline, from left to right. */
@@ -5,6 +6,7 @@ export type Run = { spans: Span[]; right: number; baseline: number; size: number
 
 /** In ems. Narrower than the gutter between two columns, and wider than a space. */
 const WIDEST_SPACE = 0.9;
+const WIDEST_JUSTIFIED_SPACE = 3;
 const WIDEST_BULLET_GAP = 3;
 const ROW_HEIGHT = 4;
 
@@ -41,19 +43,55 @@ function overprinted(earlier: Span, span: Span): Span | null {
   return { ...earlier, text: under + span.text.trimStart().slice(repeated), right: span.right, bold: true };
 }
 
-function continues(run: Run, span: Span): boolean {
+function continues(run: Run, span: Span, dividers: Box[]): boolean {
   const size = Math.max(run.size, span.size);
   const isScript = Math.min(run.size, span.size) < size * 0.88 || /^\p{M}/u.test(span.text);
   if (Math.abs(span.baseline - run.baseline) > size * (isScript ? 0.55 : 0.25)) return false;
   const gap = span.left - run.right;
   if (isLoneMarker(run) || (isDisguisedBullet(run.spans.at(-1)!, span) && run.spans.length === 1))
     return gap < size * WIDEST_BULLET_GAP;
+  const between = {
+    left: run.right,
+    right: span.left,
+    top: span.baseline - size / 3,
+    bottom: span.baseline - size / 3,
+  };
+  if (gap > size * 0.4 && gap < size && dividers.some((divider) => touches(divider, between))) return false;
   // A drop cap or a large numeral is no part of the line beside it.
   return gap < size * WIDEST_SPACE && Math.min(run.size, span.size) > size * 0.4;
 }
 
+/** A justified line can have spaces as wide as a gutter, but they are all equally wide. */
+function withJustifiedLinesWhole(runs: Run[]): Run[] {
+  const rows = new Map<number, Run[]>();
+  for (const run of runs) {
+    const level = Math.round(run.baseline);
+    if (!rows.get(level)?.push(run)) rows.set(level, [run]);
+  }
+  return [...rows.values()].flatMap((row) => {
+    const isWord = (run?: Run): boolean =>
+      !!run && /^\S*\p{Ll}\S* ?$/u.test(run.spans.map((span) => span.text).join(''));
+    const gapBefore = (index: number): number =>
+      isWord(row[index - 1]) && isWord(row[index]) ? row[index]!.spans[0]!.left - row[index - 1]!.right : NaN;
+    const isSpace = row.map(
+      (run, index) =>
+        gapBefore(index) < run.size * WIDEST_JUSTIFIED_SPACE &&
+        [index - 1, index + 1].some(
+          (other) => Math.abs(gapBefore(other) - gapBefore(index)) < run.size * 0.03,
+        ),
+    );
+    const whole: Run[] = [];
+    row.forEach((run, index) => {
+      if (!isSpace[index]) return void whole.push(run);
+      whole.at(-1)!.spans.push(...run.spans);
+      whole.at(-1)!.right = run.right;
+    });
+    return whole;
+  });
+}
+
 /** Groups spans by position alone, since the order of drawing need not be the order of reading. */
-export function groupIntoRuns(spans: Span[]): Run[] {
+export function groupIntoRuns(spans: Span[], dividers: Box[]): Run[] {
   const runs: Run[] = [];
   const latestByRow = new Map<number, Run>();
   for (const span of [...spans].sort((a, b) => a.left - b.left)) {
@@ -62,7 +100,7 @@ export function groupIntoRuns(spans: Span[]): Run[] {
     let run: Run | undefined;
     for (let near = row - reach; near <= row + reach; near++) {
       const other = latestByRow.get(near);
-      if (!other || !continues(other, span)) continue;
+      if (!other || !continues(other, span, dividers)) continue;
       const offset = Math.abs(other.baseline - span.baseline);
       if (!run || offset < Math.abs(run.baseline - span.baseline)) run = other;
     }
@@ -83,5 +121,5 @@ export function groupIntoRuns(spans: Span[]): Run[] {
     run.right = Math.max(run.right, span.right);
     latestByRow.set(Math.round(run.baseline / ROW_HEIGHT), run);
   }
-  return runs;
+  return withJustifiedLinesWhole(runs);
 }

@@ -1,9 +1,9 @@
-import { type Box, boundsOf, middleOf } from '../geometry';
+import { type Box, boundsOf, middleOf, widthOf } from '../geometry';
 import type { Line } from '../page';
 import { median, share } from '../statistics';
 import { endsSentence, wordCount } from '../text';
 import { type Band, linesOf } from './bands';
-import { firstWordWidth } from './paragraphs';
+import { firstWordWidth, isAllBold } from './paragraphs';
 
 /** Rows of cells. A cell holds its lines from the top down. */
 export type Grid = Line[][][];
@@ -42,6 +42,7 @@ export function looksLikeTable(before: Line[], after: Line[], rules: Box[], x: n
   if (both((line) => line.marker !== null, 0.3) || both((line) => OWN_SEPARATOR.test(line.text), 0.4))
     return false;
 
+  if (both((line) => line.lead !== '' && !isAllBold(line), 0.2)) return false;
   const { top, bottom } = boundsOf([...before, ...after]);
   const ruled = new Set(
     rulesAcross(rules, x)
@@ -51,7 +52,8 @@ export function looksLikeTable(before: Line[], after: Line[], rules: Box[], x: n
   if (ruled.size >= 2 && ruled.size >= before.length / 8) return true;
 
   const wraps = share(before, (line) => /^\p{Lu}/u.test(line.text) || endsSentence(line.text)) < 0.85;
-  if (wraps && share(before, (line) => wordCount(line.text) >= 5) > 0.5) {
+  const isLong = (line: Line): boolean => wordCount(line.text) >= 5 || widthOf(line) > line.size * 13;
+  if (wraps && share(before, isLong) >= 0.5) {
     const [starts = [], otherStarts = []] = blockStarts([before, after]);
     return starts.length >= 3 && shareLevelWith(starts, otherStarts) >= 0.75;
   }
@@ -116,7 +118,9 @@ export function gridOf(candidates: Band[], rules: Box[], x: number): { grid: Gri
   const hasOneFirstCell = (row: Band[]): boolean => {
     const cell = row.filter(opensRow).map((band) => band.lines[0]!);
     const isRoomy = secondColumn - (cell[0]?.left ?? 0) > size * 7;
+    const numberRows = row.filter((band) => band.lines.some((line) => /^[\d.,% ]+$/.test(line.text)));
     return (
+      numberRows.length <= 1 &&
       cell.length <= (isRoomy ? 5 : 1) &&
       cell.slice(1).every((line, i) => cell[i]!.right + firstWordWidth(line) + size * 2 > secondColumn)
     );
@@ -134,8 +138,9 @@ export function gridOf(candidates: Band[], rules: Box[], x: number): { grid: Gri
           ]
         : []),
       splitWhere(bands, isSetOff),
-    ].find((parts) => parts.length >= 3 && parts.every(hasOneFirstCell)) ??
-    splitWhere(bands, (band, above) => isFullRow(band) || (opensRow(band) && isSetOff(band, above)));
+    ].find(
+      (parts) => parts.filter((row) => row.some(opensRow)).length >= 3 && parts.every(hasOneFirstCell),
+    ) ?? splitWhere(bands, (band, above) => isFullRow(band) || (opensRow(band) && isSetOff(band, above)));
 
   const grid: Grid = [];
   for (const row of rows) {
