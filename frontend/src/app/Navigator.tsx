@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { colors } from '../components/theme';
 import { useReducedMotion } from '../components/useReducedMotion';
 import { useServices } from '../components/useServices';
-import AiModel from './ai/AiModel';
+
 import CardEditor from './decks/CardEditor';
 import DeckDetail from './decks/DeckDetail';
 import type { Routes } from './routes';
@@ -39,7 +39,15 @@ export default function Navigator(): ReactElement {
         <Stack.Screen name="Permissions" component={Permissions} />
         <Stack.Screen name="DeckDetail" component={DeckDetail} />
         <Stack.Screen name="CardEditor" component={CardEditor} />
-        <Stack.Screen name="AiModel" component={AiModel} />
+        {/* Loaded when first opened, since their libraries are heavy and the break loop starts the same bundle. */}
+        <Stack.Screen
+          name="LanguagePicker"
+          getComponent={() => require('./language/LanguagePicker').default}
+        />
+        <Stack.Screen name="PdfImport" getComponent={() => require('./pdf/PdfImport').default} />
+        <Stack.Screen name="FileImport" getComponent={() => require('./importing/FileImport').default} />
+        <Stack.Screen name="PasteImport" getComponent={() => require('./importing/PasteImport').default} />
+        <Stack.Screen name="AiModel" getComponent={() => require('./ai/AiModel').default} />
       </Stack.Navigator>
     </NavigationContainer>
   );

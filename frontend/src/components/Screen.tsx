@@ -12,6 +12,8 @@ type Props = {
   onBack?: () => void;
   /** Off when the content is a list that scrolls by itself. */
   scrolls?: boolean;
+  /** Runs the stripes across the whole ground, for a screen whose text is all on panels and rows. */
+  striped?: boolean;
   /** Stays in view below the content, and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -20,8 +22,15 @@ type Props = {
 const HEADER_HEIGHT = 64;
 
 /** Black ground, the stripes, a heading and one centred column. */
-export default function Screen({ title, onBack, scrolls = true, footer, children }: Props): ReactElement {
-  const { width } = useSafeAreaFrame();
+export default function Screen({
+  title,
+  onBack,
+  scrolls = true,
+  striped,
+  footer,
+  children,
+}: Props): ReactElement {
+  const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
   const column = [styles.column, { paddingHorizontal: sized(width, 0.045, 24) }];
@@ -33,8 +42,9 @@ export default function Screen({ title, onBack, scrolls = true, footer, children
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {striped && <Backdrop size={Math.min(width * 1.25, height * 0.7)} corner="bottomLeft" />}
       <View style={[styles.fill, padding]}>
-        <View>
+        <View style={styles.band}>
           <Backdrop size={HEADER_HEIGHT} />
           <View style={[column, styles.header, onBack && styles.headerWithBack]}>
             {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
@@ -61,7 +71,8 @@ export default function Screen({ title, onBack, scrolls = true, footer, children
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.ground },
+  band: { backgroundColor: colors.ground },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.ground },
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: columnWidth, alignSelf: 'center', gap },
   header: { minHeight: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 0 },

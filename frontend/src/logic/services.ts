@@ -7,6 +7,7 @@ import type { Observable } from './common/observable';
 import type { ReportProblem } from './common/problems';
 import type { OpenSqlBytes } from './common/sql';
 import type { PickFile } from './importing/pickedFile';
+import type { ReadDeckFile } from './language/deckFiles';
 import type { Library } from './library/library';
 import type { SettingsStore } from './settings/settings';
 import type { SettingsPage } from './watching/device';
@@ -27,6 +28,7 @@ export type Services = {
   deleteAllData(): Promise<void>;
   pickFile: PickFile;
   openSqlBytes: OpenSqlBytes;
+  readBundledDeckFile: ReadDeckFile;
   deckServer: DeckServer | null;
   localModel: LocalModel;
   modelDownload: ModelDownload;

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAi } from '../../data/ai';
+import { readBundledDeckFile } from '../../data/bundledDecks';
 import { connectToLibrary, deleteLibraryFile } from '../../data/database/expoSqlite';
 import { pickFile } from '../../data/pickFile';
 import { pictureStore } from '../../data/pictures';
@@ -72,6 +73,7 @@ function wire(device: Device, storage: Storage): Running {
     dismissProblem,
     pickFile,
     openSqlBytes,
+    readBundledDeckFile,
     deckServer: server,
     progress: loop.progress,
     installedApps: { list: () => device.launchableApps() },

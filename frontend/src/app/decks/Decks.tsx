@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import Button from '../../components/Button';
 import List from '../../components/List';
 import Notice from '../../components/Notice';
+import Panel from '../../components/Panel';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import SwipeToDelete from '../../components/SwipeToDelete';
@@ -40,16 +41,18 @@ export default function Decks(): ReactElement {
   const isEmpty = decks.length === 0;
 
   return (
-    <Screen title="Decks" scrolls={false} footer={job.error && <Notice text={job.error} />}>
+    <Screen title="Decks" striped scrolls={false} footer={job.error && <Notice text={job.error} />}>
       <List
         data={decks}
         keyExtractor={(deck) => deck.id}
         header={
-          <Words>
-            {isEmpty
-              ? 'No decks yet. Add one, and the cow has something to bring.'
-              : 'Decks that are switched on take turns in your breaks. Swipe one sideways to delete it.'}
-          </Words>
+          <Panel>
+            <Words>
+              {isEmpty
+                ? 'No decks yet. Add one, and the cow has something to bring.'
+                : 'Decks that are switched on take turns in your breaks. Swipe one sideways to delete it.'}
+            </Words>
+          </Panel>
         }
         renderItem={({ item: deck }) => (
           <SwipeToDelete onDelete={() => setDoomed(deck)}>

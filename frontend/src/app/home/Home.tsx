@@ -22,7 +22,7 @@ export default function Home(): ReactElement {
   const hasApps = watchedApps.some((app) => app.enabled);
 
   return (
-    <Screen title="Swipe Study">
+    <Screen title="Swipe Study" striped>
       <HealthNotices onOpenPermissions={() => navigation.navigate('Permissions')} />
       <Notice text={problem} action={{ title: 'Dismiss', onPress: services.dismissProblem }} />
       {!hasCards && (

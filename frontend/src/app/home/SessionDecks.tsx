@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import Icon from '../../components/Icon';
 import Notice from '../../components/Notice';
+import Panel from '../../components/Panel';
 import Row from '../../components/Row';
 import { colors } from '../../components/theme';
 import { useJob } from '../../components/useJob';
@@ -43,7 +44,9 @@ export default function SessionDecks({ decks }: Props): ReactElement {
   const due = workload?.reduce((sum, deck) => sum + deck.due, 0);
   return (
     <>
-      <Words kind="heading">In the session{due !== undefined && ` · ${counted(due, 'card')} due`}</Words>
+      <Panel>
+        <Words kind="heading">In the session{due !== undefined && ` · ${counted(due, 'card')} due`}</Words>
+      </Panel>
       <Notice text={error} />
       {decks
         .filter((deck) => deck.inSession)

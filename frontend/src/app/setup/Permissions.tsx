@@ -23,14 +23,12 @@ export default function Permissions(): ReactElement {
   const open = (page: SettingsPage): void => void job.run(async () => services.openSettings(page));
   const isReady = overlayAllowed && hasConsent && service === 'connected';
 
-  const footer = (
+  const leave = (): void => navigation.popTo('Tabs', { screen: 'Home' });
+
+  const footer = (isReady || job.error) && (
     <>
       <Notice text={job.error} />
-      <Button
-        kind={isReady ? 'primary' : 'quiet'}
-        title={isReady ? 'Continue' : hasConsent ? 'Not now' : 'No thanks'}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-      />
+      {isReady && <Button kind="primary" title="Continue" onPress={leave} />}
     </>
   );
   return (
@@ -76,6 +74,7 @@ export default function Permissions(): ReactElement {
       <Words kind="note">
         You can turn either off at any time in the phone’s settings. Breaks then stop, and your cards stay.
       </Words>
+      {!isReady && <Button kind="quiet" title={hasConsent ? 'Not now' : 'No thanks'} onPress={leave} />}
     </Screen>
   );
 }
