@@ -127,6 +127,24 @@ test('Home in a break leaves no overlay, and the break goes on from the same car
   expect(breaks.overlay.view.get().current).toMatchObject({ n: 2, total: 5 });
 });
 
+test('during a call a feed counts and the cow comes with no moo; ringing puts a break off', async () => {
+  await show({ ...ON_REELS, inCall: true });
+  await wait(INTERVAL_SEC);
+  expect(seen()).toMatchObject({ status: 'cowShown', cow: true, moos: 0 });
+  await swipeOnOverlay();
+  await show({ ringing: true });
+  expectIdle();
+  expect(seen().status).toBe('cowShown');
+});
+
+test('a break goes on when Android stops listing the app under the stage, and Home still ends it', async () => {
+  await reachSecondCard();
+  await show({ windows: [], probe: null, announcedUnderCover: [] });
+  expect(seen()).toMatchObject({ status: 'inBreak', card: 'A2' });
+  await show({ announcedUnderCover: [LAUNCHER] });
+  expectIdle();
+});
+
 test('no window shows over the lock screen', async () => {
   await reachCow();
   await show({ displayOn: false, locked: true });

@@ -20,6 +20,7 @@ import {
 } from './rawPhone';
 
 const HOUR_MS = 3_600_000;
+const DIALER = 'org.example.dialer';
 
 function start(first = {}) {
   const phone = createRawPhone();
@@ -114,7 +115,7 @@ describe('which app is on top', () => {
     expect(news()).toEqual([display(false), display(true)]);
   });
 
-  test.each([{ displayOn: false }, { locked: true }, { inCall: true }])(
+  test.each([{ displayOn: false }, { locked: true }, { ringing: true, inCall: true }])(
     '%j makes the display unusable',
     (change) => {
       const { phone, news } = start(ON_REELS);
@@ -122,6 +123,30 @@ describe('which app is on top', () => {
       expect(news()).toEqual([display(false)]);
     },
   );
+
+  test.each([
+    ['a feed', ON_REELS, [DIALER], []],
+    ['a feed whose app can make calls', ON_REELS, [REELS], []],
+    ['another watched app', inApp(NEWS), [DIALER], []],
+    ['the app that it may belong to', inApp(NEWS), [NEWS], [display(false), display(true)]],
+  ])('a call that starts and ends in %s', (_, screen, callApps, expected) => {
+    const { phone, news } = start(screen);
+    phone.show({ inCall: true, callApps });
+    phone.show({ inCall: false, callApps: [] });
+    expect(news()).toEqual(expected);
+  });
+
+  test.each([
+    ['nothing else opens', { announcedUnderCover: [] }, []],
+    ['only the same app opens a window', { announcedUnderCover: [REELS] }, []],
+    ['another app opens', { announcedUnderCover: [LAUNCHER, REELS] }, [app(null)]],
+    ['another app is listed', { announcedUnderCover: [], windows: [appWindow(NEWS)] }, [app(NEWS)]],
+    ['the stage has gone', { announcedUnderCover: null }, [app(null)]],
+  ])('the app is not listed under the stage, and %s', (_, change, expected) => {
+    const { phone, news } = start(ON_REELS);
+    phone.show({ windows: [], probe: null, ...change });
+    expect(news()).toEqual(expected);
+  });
 
   test('a moment with no focused window changes nothing', () => {
     const { phone, news } = start(ON_REELS);

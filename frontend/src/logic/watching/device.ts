@@ -32,12 +32,21 @@ export type Snapshot = {
   serviceConnected: boolean;
   displayOn: boolean;
   locked: boolean;
+  ringing?: boolean;
+  /** Ringing too. */
   inCall: boolean;
+  /** The packages that a call in progress may belong to. */
+  callApps?: string[];
   silenced: boolean;
   screen: Screen;
   /** System windows are listed only when focused, which leaves ours out. Empty while nothing is watched. */
   windows: WindowFact[];
-  /** Null outside a watched feed, and while the stage shows or a finger is on one of our windows. */
+  /**
+   * The app is under cover while the stage shows or a finger is on one of our windows, and for a moment after.
+   * These packages have announced a window in that time. Null with no cover.
+   */
+  announcedUnderCover?: string[] | null;
+  /** Null outside a watched feed, and under cover. */
   probe: Probe | null;
 };
 

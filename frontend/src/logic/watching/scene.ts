@@ -18,12 +18,14 @@ export function readScene(snapshot: Snapshot, consented: boolean, before: Scene 
   const windows = accessibility ? snapshot.windows : [];
   const appWindows = windows.filter((each) => each.type === 'application' && !each.pictureInPicture);
   const isShadeOpen = windows.some((each) => each.type === 'system' && each.focused);
-  const usable = snapshot.displayOn && !snapshot.locked && !snapshot.inCall && !isShadeOpen;
+  // Android leaves a covered window out unless it has the focus, which it can lose for a moment.
+  const isUnderStage =
+    accessibility && !!snapshot.announcedUnderCover?.every((packageId) => packageId === before?.app);
 
-  // With no app focused, the last one is still on top if it shows, or if the shade hides it.
+  // With no app focused, the last one is still on top if it shows, or if the shade or our stage hides it.
   const appWindow =
     appWindows.find((each) => each.focused) ?? appWindows.find((each) => each.packageId === before?.app);
-  const hiddenApp = isShadeOpen ? (before?.app ?? null) : null;
+  const hiddenApp = isShadeOpen || isUnderStage ? (before?.app ?? null) : null;
   const app = appWindow ? appWindow.packageId : hiddenApp;
 
   const { probe } = snapshot;
@@ -31,11 +33,14 @@ export function readScene(snapshot: Snapshot, consented: boolean, before: Scene 
   const lastKind = before?.app === app ? before.kind : 'other';
   const isProbed = feed && appWindow && probe?.packageId === app && !isShadeOpen;
 
+  // In a feed, the probe tells the call's screen from the videos.
+  const isCallInFront = snapshot.ringing || (app !== null && !feed && snapshot.callApps?.includes(app));
+
   return {
     app,
     kind: isProbed ? screenKindOf(feed, probe, appWindow.bounds) : lastKind,
     keyboard: windows.some((each) => each.type === 'inputMethod'),
-    usable,
+    usable: snapshot.displayOn && !snapshot.locked && !isShadeOpen && !isCallInFront,
     overlay: snapshot.overlayAllowed,
     accessibility,
   };
