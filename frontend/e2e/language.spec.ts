@@ -1,0 +1,168 @@
+import type { Locator } from '@playwright/test';
+import { addLanguageDeck, chooseLanguageDeck } from './support/language';
+import type { Phone } from './support/phone';
+import { expect, test } from './support/test';
+
+async function study(phone: Phone, language: string, level = 'A1') {
+  await phone.setUp();
+  await addLanguageDeck(phone, language, level);
+  await phone.startBreak();
+  const words = phone.currentPage.getByTestId('sentence').getByRole('button');
+  const word = (name: string) => phone.currentPage.getByRole('button', { name, exact: true });
+  return { words, word, gloss: phone.currentPage.getByTestId('gloss') };
+}
+
+const boxOf = async (locator: Locator) => (await locator.boundingBox())!;
+
+async function serveChanged(phone: Phone, name: string, change: (file: any) => void) {
+  await phone.page.route(`**/decks/${name}.json`, async (route) => {
+    const json = await (await route.fetch()).json();
+    change(json);
+    await route.fulfill({ json });
+  });
+}
+
+test('check 11: learning Japanese from English, a tapped word shows its meaning', async ({ phone }) => {
+  const { word, gloss } = await study(phone, 'Japanese');
+  const place = await boxOf(word('少し'));
+  await expect(phone.front).toHaveText('水');
+  await expect(phone.front).toHaveAttribute('lang', 'ja');
+  await expect(phone.currentPage).not.toContainText(/water/i);
+
+  await word('少し').click();
+  await expect(gloss).toHaveText('少しすこし · sukoshia little');
+  await expect(word('少し')).toHaveAttribute('aria-expanded', 'true');
+  await word('を').click();
+  await expect(gloss).toContainText('marks the direct object');
+  await phone.settle();
+  await expect(phone.front).toHaveText('水');
+  expect(await boxOf(word('少し'))).toEqual(place);
+
+  await phone.flip();
+  await expect(gloss).toBeHidden();
+  await expect(phone.back).toHaveText('water');
+  await word('ください').click();
+  await expect(gloss).toContainText('please');
+});
+
+test('a tap beside an open popover closes it, and only the next tap flips', async ({ phone }) => {
+  const { words, gloss } = await study(phone, 'Spanish');
+  const corner = { position: { x: 20, y: 20 } };
+  await words.first().click();
+  await expect(gloss).toBeVisible();
+  await phone.currentPage.getByTestId('card').click(corner);
+  await phone.settle();
+  await expect(gloss).toBeHidden();
+  await expect(phone.front).toBeVisible();
+  await phone.currentPage.getByTestId('card').click(corner);
+  await expect(phone.back).toBeVisible();
+});
+
+test('a drag that starts on a word swipes, and opens nothing', async ({ phone }) => {
+  const { words } = await study(phone, 'Spanish');
+  const { x, y } = await boxOf(words.first());
+  await phone.drag({ x: x + 24, y: y + 24 }, { x: x + 24, y: y - 200 });
+  await expect(phone.currentPage).toContainText('2/5');
+  await expect(phone.page.getByTestId('gloss')).toHaveCount(0);
+});
+
+test('on a narrow phone every word is a full target and its popover stays on the card', async ({ phone }) => {
+  await phone.page.setViewportSize({ width: 320, height: 640 });
+  const { words, gloss } = await study(phone, 'Korean', 'B2');
+  const card = await boxOf(phone.currentPage.getByTestId('card'));
+  expect(await words.count()).toBeGreaterThan(3);
+  for (const word of await words.all()) {
+    await word.click();
+    await phone.settle();
+    const [target, popover] = [await boxOf(word), await boxOf(gloss)];
+    expect(Math.min(target.width, target.height)).toBeGreaterThanOrEqual(48);
+    expect(popover.x).toBeGreaterThanOrEqual(card.x);
+    expect(popover.y).toBeGreaterThanOrEqual(card.y);
+    expect(popover.x + popover.width).toBeLessThanOrEqual(card.x + card.width);
+    expect(target.y - popover.y - popover.height).toBeCloseTo(4, -0.5);
+  }
+});
+
+test('an Arabic passage starts at the right', async ({ phone }) => {
+  await phone.setUp();
+  await phone.paste(`${'الماء سائل شفاف لا لون له ولا رائحة. '.repeat(5)}\twater\nشمس\tsun`);
+  await phone.startBreak();
+  await expect(phone.front).toHaveCSS('direction', 'rtl');
+  await expect(phone.front).toHaveCSS('text-align', 'start');
+});
+
+test('a deck installs offline, and only once', async ({ phone, context }) => {
+  await phone.setUp([]);
+  await context.setOffline(true);
+  await addLanguageDeck(phone, 'Dutch', 'B1');
+  await expect(phone.text('Language · 100 cards')).toHaveCount(1);
+
+  await chooseLanguageDeck(phone, 'Dutch', 'B1');
+  await expect(phone.text('You already have this deck.')).toBeVisible();
+  await expect(phone.text(/model-written and have not been reviewed by native speakers/)).toBeVisible();
+  await expect(phone.button('Add Dutch B1')).toBeHidden();
+  await phone.press('Open the deck');
+  await expect(phone.page.getByRole('heading', { name: 'Dutch B1 from English' })).toBeVisible();
+});
+
+test('start-up runs no deck file, and an install only the three that it needs', async ({ phone, page }) => {
+  async function deckFilesRun(work: () => Promise<void>) {
+    await page.coverage.startJSCoverage();
+    await work();
+    const scripts = await page.coverage.stopJSCoverage();
+    const run = scripts.flatMap(({ source = '', functions }) =>
+      functions
+        .filter(({ ranges: [whole] }) => whole.count > 0)
+        .map(({ ranges: [whole] }) => source.slice(whole.startOffset, whole.startOffset + 100)),
+    );
+    return run.filter((start) => /^function.*exports=\{(cards:\{water|version:\d+,levels)/.test(start))
+      .length;
+  }
+  expect(await deckFilesRun(() => phone.setUp([]))).toBe(0);
+  expect(await deckFilesRun(() => page.reload().then(() => addLanguageDeck(phone, 'Hindi')))).toBe(3);
+});
+
+test.describe('on a German phone', () => {
+  test.use({ locale: 'de-AT' });
+
+  test('German is the default, Dutch needs English, and a choice is remembered', async ({ phone, page }) => {
+    const dutch = page.getByRole('radio', { name: 'Dutch' });
+    await phone.setUp([]);
+    await phone.tab('Decks');
+    await phone.press('Add language deck');
+    await expect(page.getByRole('radio', { name: 'English' })).toBeVisible();
+    await expect(dutch).toBeHidden();
+
+    await phone.press('I speak German');
+    await page.getByRole('radio', { name: 'English' }).click();
+    await expect(dutch).toBeVisible();
+
+    await page.reload();
+    await phone.tab('Decks');
+    await phone.press('Add language deck');
+    await expect(phone.button('I speak English')).toBeVisible();
+  });
+});
+
+test('an update is applied only when it arrives whole and sound', async ({ phone, page }) => {
+  await phone.setUp([]);
+  await addLanguageDeck(phone, 'Spanish');
+  await chooseLanguageDeck(phone, 'Spanish');
+  await phone.press('Check for updates');
+  await expect(phone.text('Your language decks are up to date.')).toBeInViewport();
+
+  await serveChanged(phone, 'meanings', (file) => (file.version += 1));
+  await page.route('**/decks/es.json', (route) => route.fulfill({ status: 500 }));
+  await phone.press('Check for updates');
+  await expect(page.getByRole('alert')).toContainText('error 500');
+
+  await serveChanged(phone, 'es', (file) => delete file.cards.water);
+  await phone.press('Check for updates');
+  await expect(page.getByRole('alert')).toContainText('your decks are as they were');
+
+  await serveChanged(phone, 'es', (file) => (file.cards.water[0] = 'el agua corregida'));
+  await phone.press('Check for updates');
+  await expect(phone.text(/^Updated 1 deck/)).toBeVisible();
+  await phone.press('Open the deck');
+  await expect(phone.text('el agua corregida')).toBeVisible();
+});
