@@ -10,6 +10,8 @@ export const UNMAPPED = /[\p{Cc}\p{Co}\uFFFD\uFFFF]/gu;
 /** Stands for a sign that the PDF does not name. A sentence would be false without it, so none is kept. */
 export const LOST_SIGN = '\uFFFC';
 
+export const OFFICE_EQUATION_FONT = /Cambria ?Math/;
+
 /** Older TeX draws an accent as a glyph of its own before the letter. */
 const ACCENTS: Record<string, string> = {
   '´': '\u0301',

@@ -2,7 +2,7 @@ import { type BodyStyle, isAllBold } from '../layout/paragraphs';
 import type { Block, Paragraph } from '../page';
 import { endsSentence, endsWithColon, isQuestion, startsLowerCase, wordCount } from '../text';
 import { canBeFront, entryIn } from './terms';
-import { ASIDE, CAPTION, DEPENDENT, HOUSEKEEPING } from './vocabulary';
+import { ASIDE, CAPTION, DEPENDENT, HOUSEKEEPING, QUESTION_LABEL } from './vocabulary';
 
 /** How prominent a heading is, or null for other text. A heading ends the sections of all lesser ones. */
 export function headingRank(
@@ -15,7 +15,7 @@ export function headingRank(
   const words = wordCount(text);
   if (!canBeFront(text) || lineCount > 3 || words > 18 || face === 'math') return null;
   const isDate = /, \d{4}$|، \p{Nd}{4}$/u.test(text);
-  if (CAPTION.test(text) || /[,;]$/.test(text) || isDate) return null;
+  if (CAPTION.test(text) || /^A(?:nswer)?: /.test(text) || /[,;]$/.test(text) || isDate) return null;
 
   const isStatement = endsSentence(text) && !isQuestion(text) && words > 4;
   const isBold = isAllBold(paragraph) && !body.bold;
@@ -41,7 +41,10 @@ export function headingRank(
   const opensIndent =
     next.marker === null && next.left > paragraph.left + size && next.left < paragraph.left + size * 5;
   const isShort = words <= (hasOwnFont ? 12 : endsWithColon(text) ? 3 : 6);
-  const isAnswer = previous?.type === 'paragraph' && isQuestion(previous.text) && !hasOwnFont;
+  const isAnswer =
+    previous?.type === 'paragraph' &&
+    (isQuestion(previous.text) || QUESTION_LABEL.test(previous.text)) &&
+    !hasOwnFont;
   const isSetApart = (opensIndent && words <= 4) || (isFollowedByMore && (standsAlone || hasOwnFont));
   return isShort && isSetApart && !isAnswer ? size : null;
 }

@@ -36,7 +36,7 @@ function acrossBreaks(blocks: Block[], body: BodyStyle): Block[] {
   for (const block of blocks) {
     if (block.type === 'paragraph') {
       const before = joined[open] as Paragraph | undefined;
-      const isBreak = before && (before.page < block.page || block.top < before.top);
+      const isBreak = before && (before.page < block.page || block.top <= before.top);
       const sameStyle = before && Math.abs(before.size - block.size) < 0.3;
       if (isBreak && sameStyle && block.marker === null && startsLowerCase(block.text) && !entryIn(block)) {
         joined[open] = extended(before, block, body);
@@ -71,11 +71,11 @@ const hasStatement = ({ points }: Topic): boolean =>
 const namesSubject = ({ title, topic }: Section, depth: number): boolean =>
   !DEPENDENT.test(title) && !ASIDE.test(title) && (depth === 0 || topic.page > 1 || hasStatement(topic));
 
+const isLettered = (text: string): boolean => /^\(?[a-e][.)]/i.test(text);
+
 /** The choices of a test question, with nothing to tell which is right. */
 const isUnanswered = ({ front, points }: Topic): boolean =>
-  isQuestion(front) &&
-  points.length > 1 &&
-  points.every((point) => /^\(?[a-e][.)]/i.test(point.marker ?? point.text));
+  isQuestion(front) && points.length > 1 && points.every((point) => isLettered(point.marker ?? point.text));
 
 /** The topics of a book, a paper, notes or a glossary: sections, terms, questions, captions and rows. */
 export function proseTopics(pageBlocks: Block[], body: BodyStyle): Topic[] {
@@ -110,7 +110,10 @@ export function proseTopics(pageBlocks: Block[], body: BodyStyle): Topic[] {
     if (found && paragraph.lead !== '' && !ASIDE.test(found.term)) return false;
     const indent = (paragraph.left - entry.paragraph.left) / paragraph.size;
     const isUnder =
-      paragraph.marker !== null && (entry.paragraph.marker === null || (indent > 0.5 && indent < 5));
+      paragraph.marker !== null &&
+      (entry.paragraph.marker === null ||
+        (isLettered(paragraph.marker) && !isLettered(entry.paragraph.marker)) ||
+        (indent > 0.5 && indent < 5));
     const goesOn = endsWithColon(last.text) || startsLowerCase(paragraph.text) || paragraph.face === 'math';
     return isUnder || (found ? ASIDE.test(found.term) && entry.topic.points.length < 3 : goesOn);
   }
@@ -149,10 +152,9 @@ export function proseTopics(pageBlocks: Block[], body: BodyStyle): Topic[] {
       page === 1 &&
       section?.topic.points.length === 0 &&
       section === sections[0] &&
-      paragraph.marker === null &&
       wordCount(text) < 14 &&
       !endsSentence(text) &&
-      !/\p{Lo}/u.test(text);
+      IMPRINT.test(text);
     if (isFootnote || isByline) return;
     section?.topic.points.push(pointOf(paragraph));
     for (const { term, definition } of definitionsIn(text)) {
@@ -188,7 +190,7 @@ export function proseTopics(pageBlocks: Block[], body: BodyStyle): Topic[] {
   const isCoverMatter = (topic: Topic): boolean =>
     topic.page === 1 &&
     topic.mostCards > 1 &&
-    IMPRINT.test(topic.points[0]?.text ?? '') &&
+    topic.points.some((point) => IMPRINT.test(point.text)) &&
     !hasStatement(topic);
   return topics.filter((topic) => !isUnanswered(topic) && !isCoverMatter(topic));
 }

@@ -33,7 +33,7 @@ const isParagraph = (block: Block): block is Paragraph => block.type === 'paragr
 function headingOf(paragraphs: Paragraph[], height: number): Paragraph[] {
   const title = paragraphs
     .filter(
-      (one) => one.top < height * 0.25 && one.marker !== '•' && one.face === 'prose' && canBeFront(one.text),
+      (one) => one.top < height * 0.25 && one.marker !== '•' && one.face !== 'math' && canBeFront(one.text),
     )
     .reduce<Paragraph | null>((best, one) => (!best || one.size > best.size * 1.05 ? one : best), null);
   if (!title || (endsSentence(title.text) && !isQuestion(title.text) && title.top > height * 0.15)) return [];

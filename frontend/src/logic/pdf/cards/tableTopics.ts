@@ -9,7 +9,8 @@ const isNumeric = (cell: string): boolean => /\d/.test(cell) && letterCount(cell
 const keyOf = (row: TableRow): string => fingerprint(row.cells.join('|'));
 
 function headerOf([first, ...rest]: TableRow[], onSlide: boolean): TableRow | null {
-  if (!first || rest.length === 0) return null;
+  if (!first || rest.length === 0 || first.cells.slice(1).every((cell) => /^\d{0,3}$/.test(cell)))
+    return null;
   const namesNumbers = first.cells.some(
     (cell, column) => letterCount(cell) > 1 && share(rest, (row) => isNumeric(row.cells[column] ?? '')) > 0.8,
   );

@@ -97,8 +97,9 @@ export const OF_WHOLE_TALK = whole(
 );
 
 /** Where and when a document was written. */
-export const IMPRINT = /(?:, |، )\p{Nd}{4}$|universi|department|institut|college|school of|\blab\b|\S@\S/iu;
+export const IMPRINT =
+  /^(?:by|from) |(?:, |، )\p{Nd}{4}$|universi|department|institut|college|school of|\blab\b|\S@\S/iu;
 
 /** Slide titles over a task for the class, which has no answer to learn. */
 export const CLASSWORK =
-  /^(?:(?:in-class |group |class )?(?:exercises?|activity|discussion questions?)|practice|quiz|poll|(?:live )?demo|assignments?|ejercicios?|exercices?|übung(?:en)?)(?:$| ?[\d#:!])/iu;
+  /^(?:(?:in-class |group |class )?(?:exercises?|activity|discussion questions?)|practice|quiz|poll|(?:live )?demo|assignments?|ejercicios?|exercices?|übung(?:en)?)(?:$| ?[\d#:!])|\bhomework\b/iu;

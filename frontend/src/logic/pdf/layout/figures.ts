@@ -11,7 +11,7 @@ import {
 } from '../geometry';
 import type { Figure, Line, Page } from '../page';
 import { sum } from '../statistics';
-import { LOST_SIGN, wordCount } from '../text';
+import { LOST_SIGN, OFFICE_EQUATION_FONT, wordCount } from '../text';
 
 /** Bounds the pairwise search for formulas. */
 const MAX_FORMULA_PARTS = 600;
@@ -28,8 +28,11 @@ function stackedFormulas(lines: Line[], bodySize: number): Figure[] {
     const offset = Math.abs(line.baseline - other.baseline) / Math.max(line.size, other.size);
     return offset > 0.25 && offset < 0.98 && touches(line, other, bodySize * 0.7);
   };
+  // The brackets of Office's equations leave no trace in the text.
   const isUnspeakable = (line: Line): boolean =>
-    line.text.includes(LOST_SIGN) || parts.some((other) => isStackedOn(line, other));
+    line.text.includes(LOST_SIGN) ||
+    (OFFICE_EQUATION_FONT.test(line.font) && line.text.length > 5) ||
+    parts.some((other) => isStackedOn(line, other));
   let formulas: Figure[] = [];
   for (const line of parts.filter((part) => part.face === 'math' && isUnspeakable(part))) {
     const around = parts.filter((other) => touches(line, other, bodySize * 2.5, bodySize * 0.1));

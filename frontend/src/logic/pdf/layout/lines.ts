@@ -36,7 +36,7 @@ function lineOf(run: Run, page: DrawnPage, pageIsMirrored: boolean, dots: Box[])
   const spelled = spell(pieces, rightToLeft);
   const face = faceOf(spans, spelled);
 
-  const numbering = face === 'prose' ? NUMBERING.exec(spelled)?.[0] : undefined;
+  const numbering = face === 'prose' || spelled.startsWith('–') ? NUMBERING.exec(spelled)?.[0] : undefined;
   const typed =
     BULLET.exec(spelled)?.[0] ?? (numbering && spelled[numbering.length] === ' ' ? numbering : '');
   const unmarked = (text: string): string =>

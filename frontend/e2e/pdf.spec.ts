@@ -1,0 +1,118 @@
+import AxeBuilder from '@axe-core/playwright';
+import * as make from '../tests/pdf/fixtures';
+import type { Phone } from './support/phone';
+import { expect, test } from './support/test';
+
+async function choose(phone: Phone, buffer: Buffer, name = 'Notes.pdf') {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.press(/^Choose (a|another) PDF$/);
+  await (await chooser).setFiles({ name, mimeType: 'application/pdf', buffer });
+}
+
+test.beforeEach(async ({ phone }) => {
+  await phone.setUp();
+  await phone.tab('Decks');
+  await phone.press('From PDF');
+});
+
+test('slides become a deck, less the dropped card, and a break shows the picture', async ({
+  phone,
+  page,
+}) => {
+  await choose(phone, await make.slides(make.ANIMALS), 'Animals.pdf');
+  await expect(phone.text('4 cards from 4 pages')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Deck name' })).toHaveValue('Animals');
+  await expect(page.getByRole('img', { name: 'Picture from page 1' }).first()).toBeVisible();
+  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+
+  await phone.press('Drop Mammals');
+  await phone.press('Drop Birds');
+  await phone.press('Undo drop (2)');
+  await expect(phone.button('Save 3 cards')).toBeVisible();
+  await phone.saveDeck('Animals');
+
+  await phone.startBreak();
+  await expect(phone.front).toContainText('Birds');
+  await phone.flip();
+  await expect(phone.back).toContainText('All have feathers');
+  const widthOfPicture = () =>
+    phone.back.locator('img').evaluate((image: HTMLImageElement) => image.naturalWidth);
+  await expect.poll(widthOfPicture).toBe(800);
+});
+
+test('pdf.js loads only for a PDF, and OCR only for a scan', async ({ phone, page }) => {
+  const loaded = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .join(),
+    );
+  expect(await loaded()).not.toMatch(/vendor|PdfReader/);
+  await choose(phone, await make.japanese('氷河', '雪が固まって流れる氷です。'));
+  await expect(phone.text('雪が固まって流れる氷です。')).toBeVisible();
+  expect(await loaded()).toMatch(/PdfReader/);
+  expect(await loaded()).not.toMatch(/tesseract/);
+
+  await choose(phone, await make.scan([make.GLACIERS, null]));
+  await expect(phone.text(make.GLACIERS.slice(1).join(' '))).toBeVisible({ timeout: 90_000 });
+  await expect(
+    phone.text(/1 page skipped \(page 2\): no text that could be read with confidence/),
+  ).toBeVisible();
+  await expect.poll(() => page.workers().filter((worker) => worker.url().startsWith('blob:')).length).toBe(0);
+});
+
+test('the user is told when the cap cuts a PDF short', async ({ phone }) => {
+  await choose(
+    phone,
+    await make.glossary(Array.from({ length: 520 }, (_, n) => [`Cube of ${n}`, `It comes to ${n ** 3}`])),
+  );
+  await expect(
+    phone.text(/at most 500 cards\. This one gave 520, so the cards stop at page 20/),
+  ).toBeVisible();
+  await expect(phone.button('Save 500 cards')).toBeVisible();
+});
+
+test('a bad file names its cause and leaves the preview as it was', async ({ phone, page }) => {
+  await choose(phone, await make.glossary(make.RIVERS));
+  await phone.press('Drop Delta');
+  await choose(phone, await make.encrypted(''));
+  await expect(page.getByRole('alert')).toContainText('This PDF is protected');
+  await choose(phone, (await make.textbook(3)).subarray(0, 3000));
+  await expect(page.getByRole('alert')).toContainText('damaged');
+  await expect(phone.button('Save 2 cards')).toBeVisible();
+});
+
+test('missing OCR data gives a message, not a wait', async ({ phone, page }) => {
+  await page.route('**/eng.traineddata', (route) => route.fulfill({ status: 404, body: '' }));
+  await choose(phone, await make.scan([make.GLACIERS]));
+  await expect(page.getByRole('alert')).toContainText('text recognition could not start');
+});
+
+test('reading shows its page and can be cancelled, and the next PDF is read', async ({ phone, page }) => {
+  await choose(phone, await make.scan(Array(20).fill(make.GLACIERS)));
+  await expect(phone.text(/^Reading page \d+ of 20$/)).toBeVisible();
+  await phone.press('Cancel');
+  await choose(phone, await make.glossary(make.RIVERS));
+  await expect(phone.button('Save 3 cards')).toBeVisible();
+  await expect.poll(() => page.workers().filter((worker) => worker.url().startsWith('blob:')).length).toBe(0);
+  await expect(phone.button('Save 3 cards')).toBeVisible();
+});
+
+test('nothing in a PDF is run or fetched', async ({ phone, page, baseURL }) => {
+  const requests: string[] = [];
+  page.context().on('request', (request) => requests.push(request.url()));
+  await choose(phone, await make.withActions(`${baseURL}/from-the-pdf`));
+  await expect(phone.text(make.MARKUP)).toBeVisible();
+  expect(requests.filter((url) => /from-the-pdf|\/x$/.test(url))).toEqual([]);
+  expect(await page.title()).not.toBe('1');
+});
+
+test('the language is offered from the text and can be changed', async ({ phone, page }) => {
+  await choose(phone, await make.textbook(2));
+  await phone.press(/Language of the document\s*English/);
+  await page.getByRole('radio', { name: 'Other' }).click();
+  await expect(phone.button(/Language of the document\s*Other/)).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Add AI summaries/questions' })).toBeDisabled();
+  await expect(phone.button('Get the AI model')).toBeHidden();
+});

@@ -1,0 +1,81 @@
+import { spawnSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import * as make from './fixtures';
+
+// pdf.js is an ES module with workers, so real files go through the cards command, in one run.
+const FILES = {
+  glossary: () => make.glossary(make.RIVERS),
+  long: () => make.glossary(Array.from({ length: 520 }, (_, n) => [`Cube of ${n}`, `It comes to ${n ** 3}`])),
+  slides: () => make.slides(make.ANIMALS),
+  scan: () => make.scan([make.GLACIERS, null]),
+  japanese: () => make.japanese('氷河', '雪が固まって流れる氷です。'),
+  password: () => make.encrypted('secret'),
+  restricted: () => make.encrypted(''),
+  cutShort: async () => (await make.textbook(3)).subarray(0, 3000),
+  notPdf: async () => Buffer.from('<html>Sign in to download</html>'),
+  empty: async () => Buffer.alloc(0),
+  huge: async () => Buffer.alloc(50 * 1024 * 1024 + 1),
+  blank: () => make.blankPages(2),
+  endless: () => make.blankPages(2001),
+};
+
+const results = {};
+
+beforeAll(async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'pdf-'));
+  const names = Object.keys(FILES);
+  const paths = names.map((name) => join(folder, `${name}.pdf`));
+  for (const [index, name] of names.entries()) writeFileSync(paths[index], await FILES[name]());
+  const command = ['--import', 'tsx', join(__dirname, '../../tools/cards.ts'), ...paths];
+  const { stdout } = spawnSync(process.execPath, command, { encoding: 'utf8', cwd: __dirname });
+  rmSync(folder, { recursive: true });
+  stdout
+    .trim()
+    .split('\n')
+    .forEach((line, index) => (results[names[index]] = JSON.parse(line)));
+}, 180_000);
+
+const sides = (name) => results[name].cards.map(({ front, back }) => [front, back]);
+
+test('a table gives a card for each row, without its header or page number', () => {
+  expect(sides('glossary')).toEqual(make.RIVERS);
+});
+
+test('a long table stops at 500 cards and loses no row at a page break', () => {
+  expect(sides('long')).toEqual(
+    Array.from({ length: 500 }, (_, n) => [`Cube of ${n}`, `It comes to ${n ** 3}`]),
+  );
+});
+
+test('slides keep their own pictures, and not the logo or the footer', () => {
+  expect(results['slides'].cards).toMatchObject([
+    { front: 'Mammals', back: '• They feed their young on milk\n• Nearly all have hair', image: true },
+    { front: 'Birds', image: true },
+    { front: 'Reptiles', back: 'They have dry skin with scales', image: false },
+    { front: 'Fish', image: false },
+  ]);
+});
+
+test('a scan is read by OCR, and a page of scribbles is skipped', () => {
+  expect(sides('scan')).toEqual([['Glaciers', make.GLACIERS.slice(1).join(' ')]]);
+  expect(results['scan'].skipped).toBe(1);
+});
+
+test('a font that needs the CMaps is read', () => {
+  expect(sides('japanese')).toEqual([['氷河', '雪が固まって流れる氷です。']]);
+});
+
+test.each([
+  ['password', /^This PDF is protected/],
+  ['restricted', /^This PDF is protected/],
+  ['cutShort', /damaged/],
+  ['notPdf', /not a PDF/],
+  ['huge', /larger than 50 MB/],
+  ['empty', /damaged/],
+  ['blank', /No text could be read.*2 pages skipped/],
+  ['endless', /more than 2000 pages/],
+])('the %s file is refused with its cause', (name, message) => {
+  expect(results[name].error).toMatch(message);
+});

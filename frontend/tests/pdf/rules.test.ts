@@ -1,0 +1,309 @@
+import fc from 'fast-check';
+import { readSigns } from '../../src/logic/pdf/extract/signs';
+import { likelyLanguage } from '../../src/logic/pdf/language';
+import { passagesOf } from '../../src/logic/pdf/passages';
+import { previewOf } from '../../src/logic/pdf/preview';
+import { LOST_SIGN } from '../../src/logic/pdf/text';
+import { BOLD, cardsOf, column, HEADING, layoutOf, sheet, sidesOf, slide, span } from './pages';
+
+const under = (heading, ...spans) => sheet([span(heading, 50, 150, HEADING), ...spans]);
+
+describe('reading order', () => {
+  const left = [
+    'Tides rise and fall twice a day because',
+    'the Moon pulls on the sea, and the pull',
+    'is strongest on the side of the Earth in',
+  ];
+  const right = [
+    'front of it, while the far side is pulled',
+    'least and so is left behind as a second',
+    'bulge of water.',
+  ];
+  const page = under('Tides', ...column(left, 50, 175), ...column(right, 300, 175));
+
+  test('one column is read to its end before the next', async () => {
+    expect(await sidesOf(page)).toEqual([['Tides', [...left, ...right].join(' ')]]);
+  });
+
+  test('the order of drawing makes no difference', async () => {
+    const expected = await sidesOf(page);
+    const shuffles = fc.shuffledSubarray(page.spans, { minLength: page.spans.length });
+    const property = fc.asyncProperty(shuffles, async (spans) => {
+      expect(await sidesOf(sheet(spans))).toEqual(expected);
+    });
+    await fc.assert(property, { seed: 7, numRuns: 20 });
+  });
+
+  test('the AI is given the same order', async () => {
+    const { pages } = await layoutOf(page);
+    expect(passagesOf(pages)[0].text.replace(/\n/g, ' ')).toBe(['Tides', ...left, ...right].join(' '));
+  });
+
+  test('a line-end hyphen goes, unless the word is a compound', async () => {
+    const lines = [
+      'A reef needs warm water and a steady temper-',
+      'ature, as does any other living and warm-',
+      'blooded thing.',
+    ];
+    const [[, back]] = await sidesOf(under('Reefs', ...column(lines, 50, 175)));
+    expect(back).toBe(
+      'A reef needs warm water and a steady temperature, as does any other living and warm-blooded thing.',
+    );
+  });
+
+  test('a running header and a page number stay off the cards', async () => {
+    const pages = ['Sand', 'Silt', 'Clay'].map((soil, index) =>
+      under(
+        soil,
+        span('Soil science', 50, 40),
+        span(`${soil} is one of three sizes of grain.`, 50, 175),
+        span(`${index + 41}`, 290, 810),
+      ),
+    );
+    expect(await cardsOf(...pages)).toMatchObject(
+      ['Sand', 'Silt', 'Clay'].map((front, index) => ({
+        front,
+        back: `${front} is one of three sizes of grain.`,
+        page: index + 1,
+      })),
+    );
+  });
+});
+
+describe('glyphs', () => {
+  test('overprinted letters are read once, and as bold', async () => {
+    const thrice = (glyph, left) => [0, 0.15, 0.3].map((shift) => span(glyph, left + shift, 175));
+    const page = sheet([
+      ...thrice('速', 50),
+      ...thrice('度', 55.3),
+      span('– 单位时间内移动的距离。', 64, 175),
+    ]);
+    expect(await sidesOf(page)).toEqual([['速度', '单位时间内移动的距离。']]);
+  });
+
+  test('Arabic is read from the right, in ordinary letters, with a formula left as it is', async () => {
+    const page = sheet([
+      span('ﻧﻬﺮ', 500, 175),
+      span('–', 490, 175),
+      span('ﻣﺎء ﻳﺠﺮي', 445, 175),
+      span('H2', 425, 175),
+      span('O', 435, 175),
+    ]);
+    expect(await sidesOf(page)).toEqual([['نهر', 'ماء يجري H2O']]);
+  });
+
+  test('a power does not run into its number', async () => {
+    const page = under(
+      'Kilo',
+      span('It stands for 10', 50, 175),
+      span('3', 130, 171, { size: 7 }),
+      span('of any unit.', 137, 175),
+    );
+    expect(await sidesOf(page)).toEqual([['Kilo', 'It stands for 10³ of any unit.']]);
+  });
+
+  test.each([
+    ['\uF061\uF0A3\uF031', 'SymbolMT', 'math', 'α≤1'],
+    ['\uF0E0', 'Wingdings', 'dingbat', '→'],
+    ['r', 'Dingbats', 'dingbat', '•'],
+    ['𝑓𝑓', 'CambriaMath', 'math', '𝑓'],
+    ['X', 'CMEX10', 'math', LOST_SIGN],
+  ] as const)('%s in %s is read as the sign that it shows', (drawn, font, face, sign) => {
+    expect(readSigns(drawn, font, face)).toBe(sign);
+  });
+
+  test('a sentence with an unreadable sign is left out, not made false', async () => {
+    const page = under(
+      'Order',
+      span(`It is a relation on a set. It holds where a ${LOST_SIGN} b for all.`, 50, 175),
+    );
+    expect(await sidesOf(page)).toEqual([['Order', 'It is a relation on a set.']]);
+  });
+
+  test('a fraction becomes a picture', async () => {
+    const math = { face: 'math' };
+    const fraction = [span('v =', 200, 210, math), span('s', 220, 203, math), span('t', 220, 217, math)];
+    const cards = await cardsOf(
+      under('Speed', span('It is found from distance and time:', 50, 175), ...fraction),
+    );
+    expect(cards).toMatchObject([
+      { front: 'Speed', back: 'It is found from distance and time:', picture: { page: 1 } },
+    ]);
+    expect(cards[0].picture.bottom).toBeGreaterThan(217);
+  });
+});
+
+describe('terms, questions and tables', () => {
+  test('a word list keeps entries that would elsewhere be clauses or labels', async () => {
+    const pairs = [
+      ['to be', 'ser'],
+      ['date', 'la fecha'],
+      ['How are you?', '¿Cómo estás?'],
+      ['note', 'la nota'],
+    ];
+    expect(
+      await sidesOf(
+        sheet(
+          column(
+            pairs.map((pair) => pair.join(' - ')),
+            50,
+            175,
+          ),
+        ),
+      ),
+    ).toEqual(pairs);
+  });
+
+  test('a colon in a sentence makes no term, and a sentence that defines does', async () => {
+    const page = sheet(
+      column(
+        ['There is one rule: water runs downhill.', 'An estuary is a river mouth where tides mix with it.'],
+        50,
+        175,
+        {},
+        30,
+      ),
+    );
+    expect(await sidesOf(page)).toEqual([
+      ['Estuary', 'An estuary is a river mouth where tides mix with it.'],
+    ]);
+  });
+
+  test('a question takes its answer, and one with only choices is left out', async () => {
+    const lines = [
+      'Q: Name the largest ocean.',
+      'A: The Pacific',
+      '2. Which sea is saltiest?',
+      'a) Red',
+      'b) Black',
+    ];
+    expect(await sidesOf(sheet(column(lines, 50, 175)))).toEqual([
+      ['Name the largest ocean.', 'The Pacific'],
+    ]);
+  });
+
+  test('rules part rows whose cells both wrap', async () => {
+    const spans = [
+      ...column(['Term', 'Continental crust', 'and shelf', 'Rift'], 50, 175),
+      ...column(
+        ['Meaning', 'The thick layer of rock that', 'lies under land', 'A place where plates part'],
+        150,
+        175,
+      ),
+    ];
+    const rules = [178, 202].map((y) => ({ left: 45, right: 400, top: y, bottom: y }));
+    expect(await sidesOf(sheet(spans, { rules }))).toEqual([
+      ['Continental crust and shelf', 'The thick layer of rock that lies under land'],
+      ['Rift', 'A place where plates part'],
+    ]);
+  });
+
+  test('further columns are named by their headers', async () => {
+    const rows = [
+      ['Planet', 'Kind', 'Moons'],
+      ['Mars', 'Rocky', '2'],
+      ['Venus', 'Rocky', '0'],
+    ];
+    const spans = rows.flatMap((row, y) =>
+      row.map((cell, x) => span(cell, 50 + x * 100, 175 + y * 20, y === 0 ? BOLD : {})),
+    );
+    expect(await sidesOf(sheet(spans))).toEqual([
+      ['Mars', 'Kind: Rocky\nMoons: 2'],
+      ['Venus', 'Kind: Rocky\nMoons: 0'],
+    ]);
+  });
+
+  test('a table of contents gives nothing', async () => {
+    const spans = [
+      ...column(['Rivers', 'Lakes', 'Seas'], 50, 175, {}, 20),
+      ...column(['3', '9', '14'], 500, 175, {}, 20),
+    ];
+    expect(await sidesOf(sheet(spans))).toEqual([]);
+  });
+});
+
+describe('slides', () => {
+  test('the cover, the agenda and the steps of a build-up give no cards of their own', async () => {
+    const steps = ['• Warm air rises and cools', '• Its vapour turns to droplets'];
+    const deck = [
+      slide('Weather', ['Spring term']),
+      slide('Today’s lecture', ['• Clouds and how they form', '• Wind']),
+      slide('Clouds', steps.slice(0, 1)),
+      slide('Clouds', steps),
+      slide('Questions?', ['• Ask them at the next class']),
+    ];
+    expect(await cardsOf(...deck)).toMatchObject([{ front: 'Clouds', back: steps.join('\n'), page: 4 }]);
+  });
+
+  test('each defined term is a card, under the title that it needs', async () => {
+    const page = slide('Fronts', [
+      '• Cold: dense air pushes under warm air',
+      '• Warm: light air slides over cold air',
+    ]);
+    expect(await sidesOf(page)).toEqual([
+      ['Fronts: Cold', 'dense air pushes under warm air'],
+      ['Fronts: Warm', 'light air slides over cold air'],
+    ]);
+  });
+
+  test('a title that says nothing alone takes the one before it', async () => {
+    const deck = [
+      slide('Wind power', ['• Turbines turn moving air into current']),
+      slide('Advantages', ['• It needs no fuel at all']),
+    ];
+    expect((await sidesOf(...deck))[1][0]).toBe('Wind power: Advantages');
+  });
+});
+
+test('on any page, backs fit a card, fronts are no bare numbers and none comes twice', async () => {
+  const words = fc.array(
+    fc.constantFrom('Tide', 'the', 'sea.', 'is a', 'Moon:', '–', '•', '12', 'why?', '海', 'ماء'),
+    { minLength: 1, maxLength: 150 },
+  );
+  const spans = fc
+    .tuple(
+      words,
+      fc.integer({ min: 0, max: 500 }),
+      fc.integer({ min: 1, max: 800 }),
+      fc.constantFrom({}, BOLD, HEADING, { face: 'math' }),
+    )
+    .map(([text, left, baseline, style]) => span(text.join(' '), left, baseline, style));
+  const pages = fc.array(fc.array(spans, { maxLength: 40, size: 'medium' }), { minLength: 1, maxLength: 3 });
+  const property = fc.asyncProperty(pages, fc.constantFrom(842, 400), async (drawn, height) => {
+    const cards = await cardsOf(...drawn.map((page) => sheet(page, { height })));
+    expect(cards.filter(({ front, back }) => back.length > 400 || /^\d{0,2}$/.test(front))).toEqual([]);
+    expect(new Set(cards.map((card) => card.front)).size).toBe(cards.length);
+  });
+  await fc.assert(property, { seed: 7, numRuns: 200 });
+});
+
+describe('preview', () => {
+  const card = (front, sourcePage, aiGenerated = false) => ({ front, back: 'back', sourcePage, aiGenerated });
+
+  test('AI cards join their pages, and repeat no front', () => {
+    const written = [card('Why?', 1, true), card('why?', 2, true), card('delta', 2, true)];
+    const { cards } = previewOf([card('Rift', 1), card('Delta', 2)], written, new Set());
+    expect(cards.map(({ front }) => front)).toEqual(['Rift', 'Why?', 'Delta']);
+  });
+
+  test('AI cards take only the room that the cap leaves', () => {
+    const plain = Array.from({ length: 500 }, (_, n) => card(`Term ${n}`, 2));
+    const written = [card('Why?', 1, true), card('How?', 1, true)];
+    expect(previewOf(plain, written, new Set())).toEqual({ cards: plain, overCap: 2 });
+    expect(previewOf(plain, written, new Set([plain[0]]))).toEqual({
+      cards: [written[0], ...plain.slice(1)],
+      overCap: 1,
+    });
+  });
+});
+
+test.each([
+  ['Las plantas toman el agua y la luz por las hojas', 'en-US', 'es'],
+  ['The sea and the sky', 'zh-CN', 'en'],
+  ['雪が固まって流れる氷です', null, 'ja'],
+  ['آزمون روند چند گروه', null, 'other'],
+  ['', 'pt-BR', 'pt'],
+  ['Il mare è salato', 'it', 'other'],
+])('the language offered for "%s" declared as %s is %s', (sample, declared, offered) => {
+  expect(likelyLanguage(sample, declared)).toBe(offered);
+});
