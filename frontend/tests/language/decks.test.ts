@@ -65,7 +65,7 @@ test('the same files serve the other direction, without readings on the back', a
 });
 
 test('a damaged or incomplete file is named', async () => {
-  await expect(load('en', 'ja', { ja: { cards: 1 } })).rejects.toThrow('ja.json is damaged');
+  expect(() => parseLanguageFile({ cards: 1 }, 'ja')).toThrow('ja.json is damaged at cards');
   await expect(load('en', 'ja', { ja: { ...ja, cards: {} } })).rejects.toThrow(
     'ja.json has no card for "drink"',
   );

@@ -1,11 +1,5 @@
 import type { DraftCard, DraftDeck, GlossedWord, Level } from '../library/model';
-import {
-  parseLanguageFile,
-  parseMeanings,
-  type LanguageFile,
-  type Meanings,
-  type ReadDeckFile,
-} from './deckFiles';
+import type { LanguageFile, Meanings, ReadDeckFile } from './deckFiles';
 import { LANGUAGE_NAMES, pairCode, targetsFor, type LanguagePair } from './languages';
 import { parseSentence, parseSpelling, plainText, type Piece } from './markup';
 
@@ -71,16 +65,12 @@ export function buildDeck(choice: DeckChoice, content: DeckContent): DraftDeck {
   };
 }
 
-/** Reads and validates only the three files that this deck needs. */
+/** Builds a deck from the bundled files, which the `decks` command has checked already. */
 export async function loadDeck(choice: DeckChoice, read: ReadDeckFile): Promise<DraftDeck> {
   const [meanings, native, target] = await Promise.all([
     read('meanings'),
     read(choice.native),
     read(choice.target),
   ]);
-  return buildDeck(choice, {
-    meanings: parseMeanings(meanings),
-    native: parseLanguageFile(native, choice.native),
-    target: parseLanguageFile(target, choice.target),
-  });
+  return buildDeck(choice, { meanings, native, target } as DeckContent);
 }

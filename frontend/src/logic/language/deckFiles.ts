@@ -3,7 +3,7 @@ import type { Language } from './languages';
 
 export type DeckFileName = Language | 'meanings';
 
-/** Gives the parsed but unchecked JSON of `decks/<name>.json`. */
+/** Gives the parsed JSON of `decks/<name>.json`. */
 export type ReadDeckFile = (name: DeckFileName) => Promise<unknown>;
 
 const text = z.string().min(1);
