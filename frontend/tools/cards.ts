@@ -7,7 +7,8 @@ import { explain, UserError } from '../src/logic/common/errors';
 import { decodeText } from '../src/logic/importing/decodeText';
 import { requireCards, type Imported } from '../src/logic/importing/imported';
 import { NEEDS_PAIRS, readPaste } from '../src/logic/importing/paste/readPaste';
-import { NEEDS_TWO_COLUMNS, readFile } from '../src/logic/importing/readFile';
+import { readFile } from '../src/logic/importing/readFile';
+import { NEEDS_TWO_COLUMNS } from '../src/logic/importing/readTextFile';
 import { openNodeSqliteBytes } from './nodeSqlite';
 
 async function importFile(path: string, asPaste: boolean): Promise<Imported> {

@@ -28,6 +28,11 @@ describe('the same sheet, as people save it', () => {
     ['tabs', TSV],
     ['pipes', TSV.replace(/\t/g, ' | ')],
     ['dashes', TSV.replace(/\t/g, ' - ')],
+    [
+      'a markdown table',
+      '| Front | Back |\n|---|---|\n| niño | child, kid |\n| café | coffee; café |\n| sí | yes |',
+    ],
+    ['one line, as Quizlet can export it', TSV.replace(/\n/g, ';')],
     ['a title', `Week 3,\n,\n${CSV}`],
     ['a title with a comma', `Spanish, week 3\n${CSV}`],
     ['details above the header', `Class,7B\nTeacher,Ms Ito\n\n${CSV}`],

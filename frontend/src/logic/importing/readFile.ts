@@ -1,32 +1,16 @@
 import type { Checkpoint } from '../common/checkpoint';
 import { UserError } from '../common/errors';
 import type { OpenSqlBytes } from '../common/sql';
-import type { DeckSource } from '../library/model';
 import { collectionIn, readAnkiPackage } from './anki/ankiPackage';
 import { damaged, openArchive, SMALLER_EXPORT } from './anki/archive';
-import { decodeText } from './decodeText';
-import { MAX_INPUT_SIZE, MEGABYTE, requireCards, type Imported } from './imported';
-import { stage } from './pacing';
-import { guessLayout } from './paste/layout';
-import { readPaste } from './paste/readPaste';
+import { MAX_INPUT_SIZE, MEGABYTE } from './imported';
 import type { PickedFile } from './pickedFile';
-import { defaultMapping, type MappedTable } from './table/columns';
-import { guessDelimiter } from './table/delimiter';
-import { readPreamble } from './table/preamble';
-import { readTable } from './table/table';
-import { tableCards } from './table/tableCards';
-import { sampleOf, tidyText } from './text';
+import { readTextFile, type FileContent } from './readTextFile';
 
-export type FileCards = Imported & {
-  name: string;
-  source: DeckSource;
-  /** For CSV and TSV: what the cards were made from, so that the user can map the columns again. */
-  columns?: MappedTable;
-};
+/** `name` is a suggestion for the deck's. */
+export type FileCards = FileContent & { name: string };
 
-export const NEEDS_TWO_COLUMNS = 'Each row needs a front and a back, in two columns.';
 const WORKBOOK = 'This is a spreadsheet workbook. Save the sheet as CSV and import that.';
-const NOT_TEXT = 'This is not a text file or an Anki deck. Choose a CSV, TSV or .apkg file.';
 
 /** Kinds of file that people pick by mistake, by how they start. */
 const OTHER_KINDS: [RegExp, string][] = [
@@ -57,17 +41,7 @@ export async function readFile(
   if (mistake) throw new UserError(mistake[1]);
   if (isAnkiName(file.name)) throw damaged('Not a zip');
 
-  const text = decodeText(bytes);
-  if (isBinary(sampleOf(text))) throw new UserError(NOT_TEXT);
-  return {
-    name,
-    ...(await readText(await tidyText(text, stage(checkpoint, 0, 10)), stage(checkpoint, 10, 100))),
-  };
-}
-
-/** A stray control character is dropped. More than one in a hundred is not text. */
-function isBinary(sample: string): boolean {
-  return (sample.match(/[\0-\x08]/g)?.length ?? 0) > 1 + sample.length / 100;
+  return { name, ...(await readTextFile(bytes, checkpoint)) };
 }
 
 function isAnkiName(name: string): boolean {
@@ -100,23 +74,4 @@ async function readZip(
   }
   const { deckName, ...imported } = await readAnkiPackage(archive, entry, openSqlBytes, checkpoint);
   return { ...imported, name: deckName ?? name, source: 'anki' };
-}
-
-async function readText(text: string, checkpoint: Checkpoint): Promise<Omit<FileCards, 'name'>> {
-  const sample = sampleOf(text);
-  if (!readPreamble(sample).delimiter && !(await guessDelimiter(sample)).convincing) {
-    // Notes or a quiz saved as a file. Split at their stray commas, they would give nonsense.
-    const layout = await guessLayout(sample);
-    const isNotes =
-      layout && layout.kind !== 'lines' && !(layout.kind === 'pairs' && '\t,;|'.includes(layout.separator));
-    if (isNotes)
-      return {
-        ...requireCards(await readPaste(text, layout, checkpoint), NEEDS_TWO_COLUMNS),
-        source: 'paste',
-      };
-  }
-  const table = await readTable(text, stage(checkpoint, 0, 70));
-  const mapping = defaultMapping(table);
-  const imported = await tableCards(table, mapping, stage(checkpoint, 70, 100));
-  return { ...imported, source: table.delimiter === '\t' ? 'tsv' : 'csv', columns: { table, mapping } };
 }

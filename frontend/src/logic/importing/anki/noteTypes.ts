@@ -1,3 +1,4 @@
+import { fromHex } from '@exodus/bytes/hex.js';
 import { PbfReader } from 'pbf';
 import { z } from 'zod';
 import type { SqlConnection } from '../../common/sql';
@@ -56,14 +57,15 @@ export async function readLegacyCatalogue(sql: SqlConnection): Promise<Catalogue
 
 /** Schema 18 has tables for them, with the details in protobuf. */
 export async function readCatalogue(sql: SqlConnection): Promise<Catalogue> {
-  type Row = { id: string; name: string; ord: number; config: Uint8Array };
+  // Read as hex: in a browser, expo-sqlite hands over a blob's memory after the next row has overwritten it.
+  type Row = { id: string; name: string; ord: number; config: string };
   await replaceAnkiCollation(sql);
   const noteTypes = new Map<string, NoteType>();
   for (const { id, name, config } of await sql.all<Row>(
-    'SELECT CAST(id AS TEXT) AS id, name, config FROM notetypes',
+    'SELECT CAST(id AS TEXT) AS id, name, hex(config) AS config FROM notetypes',
   )) {
     const noteType: NoteType = { name, cloze: false, css: '', fieldNames: [], templates: new Map() };
-    new PbfReader(config).readFields((field, _, reader) => {
+    new PbfReader(fromHex(config)).readFields((field, _, reader) => {
       if (field === 1) noteType.cloze = reader.readVarint() === 1;
       else if (field === 3) noteType.css = reader.readString();
     }, null);
@@ -75,10 +77,10 @@ export async function readCatalogue(sql: SqlConnection): Promise<Catalogue> {
     noteTypes.get(id)?.fieldNames.push(name);
   }
   for (const { id, ord, name, config } of await sql.all<Row>(
-    'SELECT CAST(ntid AS TEXT) AS id, ord, name, config FROM templates',
+    'SELECT CAST(ntid AS TEXT) AS id, ord, name, hex(config) AS config FROM templates',
   )) {
     const template = { name, question: '', answer: '' };
-    new PbfReader(config).readFields((field, _, reader) => {
+    new PbfReader(fromHex(config)).readFields((field, _, reader) => {
       if (field === 1) template.question = reader.readString();
       else if (field === 2) template.answer = reader.readString();
     }, null);
