@@ -7,7 +7,7 @@ export const loadModel: LoadModel = async (contextTokens) => {
   const context = await initLlama({ model: storedModel().uri, n_ctx: contextTokens, n_gpu_layers: 0 }).catch(
     (error: Error) => {
       throw new UserError(
-        `The AI model could not start. It needs a 64-bit phone with some free memory. (${error.message})`,
+        `The AI model could not start. It needs a 64-bit phone with some free memory. If it has that, delete the model in Settings and download it again. (${error.message})`,
       );
     },
   );

@@ -13,10 +13,12 @@ export const loadModel: LoadModel = async (contextTokens) => {
       n_parallel: 1,
       n_gpu_layers: 0,
     });
+    // loadModel also resolves when llama.cpp has refused the file.
+    if (!runtime.getLoadedContextInfo().n_vocab) throw new Error('The file did not load');
   } catch (error) {
     await runtime.exit();
     throw new UserError(
-      `The AI model could not start. It needs a recent Chrome with some free memory. (${(error as Error).message})`,
+      `The AI model could not start. It needs a recent Chrome with some free memory. If it has that, delete the model in Settings and download it again. (${(error as Error).message})`,
     );
   }
   return {
