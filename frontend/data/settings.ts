@@ -1,5 +1,6 @@
 import type { InstalledApp } from '../src/logic/breaks/ports';
 import { createObservable } from '../src/logic/common/observable';
+import type { SqlValue } from '../src/logic/common/sql';
 import {
   DEFAULT_CHOICES,
   settingsFor,
@@ -9,7 +10,7 @@ import {
   type WatchedApp,
 } from '../src/logic/settings/settings';
 import { isFeed } from '../src/logic/watching/feeds';
-import type { Queries } from './database/database';
+import type { Database } from './database/database';
 import type { Flags } from './flags';
 
 const COLUMNS = {
@@ -25,7 +26,7 @@ const SELECT = `SELECT ${IN_DATABASE.map((name) => `${COLUMNS[name]} AS ${name}`
 
 export type StoredSettings = SettingsStore & { reload(): Promise<void> };
 
-export async function openSettings(db: Queries, flags: Flags, apiLevel: number): Promise<StoredSettings> {
+export async function openSettings(db: Database, flags: Flags, apiLevel: number): Promise<StoredSettings> {
   async function load(): Promise<Settings> {
     const [[row], apps, tutorialDone, paused, a11yConsentAt] = await Promise.all([
       db.all<Partial<Choices>>(SELECT),
@@ -49,6 +50,8 @@ export async function openSettings(db: Queries, flags: Flags, apiLevel: number):
   }
 
   const settings = createObservable(await load());
+  const save = (sql: string, params: SqlValue[]): Promise<void> =>
+    db.transaction((queries) => queries.run(sql, params));
   const reload = async (): Promise<void> => settings.set(await load());
 
   return {
@@ -58,7 +61,7 @@ export async function openSettings(db: Queries, flags: Flags, apiLevel: number):
     async update(changes) {
       const changed = IN_DATABASE.filter((name) => name in changes).map((name) => COLUMNS[name]);
       if (changed.length > 0) {
-        await db.run(
+        await save(
           `INSERT INTO settings VALUES (1, ?, ?, ?, ?)
            ON CONFLICT DO UPDATE SET ${changed.map((column) => `${column} = excluded.${column}`).join()}`,
           IN_DATABASE.map((name) => changes[name] ?? DEFAULT_CHOICES[name]),
@@ -68,7 +71,7 @@ export async function openSettings(db: Queries, flags: Flags, apiLevel: number):
       await reload();
     },
     async setWatched({ packageId, label }, enabled) {
-      await db.run('REPLACE INTO watched_apps VALUES (?, ?, ?)', [packageId, label, Number(enabled)]);
+      await save('REPLACE INTO watched_apps VALUES (?, ?, ?)', [packageId, label, Number(enabled)]);
       await reload();
     },
   };

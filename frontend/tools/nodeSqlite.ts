@@ -1,8 +1,9 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Database, type Statement } from 'node-sqlite3-wasm';
-import type { OpenSqlBytes, SqlConnection, SqlValue } from '../src/logic/common/sql';
+import { Database } from 'node-sqlite3-wasm';
+import { connect } from '../data/database/connection';
+import type { OpenSqlBytes, SqlConnection } from '../src/logic/common/sql';
 
 /** SQLite for commands, tests and benchmarks, since expo-sqlite does not run under Node. No path means in memory. */
 export function openNodeSqlite(path?: string): SqlConnection {
@@ -11,32 +12,14 @@ export function openNodeSqlite(path?: string): SqlConnection {
   const database = new Database(path);
   // It has no shared memory either, so WAL needs the exclusive lock.
   database.exec('PRAGMA locking_mode = EXCLUSIVE');
-  const statements = new Map<string, Statement>();
-
-  function all<Row>(sql: string, params: SqlValue[] = []): Row[] {
-    const statement = statements.get(sql) ?? database.prepare(sql);
-    statements.set(sql, statement);
-    try {
-      return statement.all(params) as Row[];
-    } catch (error) {
-      // A statement that failed would repeat its error when it is next reset.
-      statements.delete(sql);
-      try {
-        statement.finalize();
-      } catch {}
-      throw error;
-    }
-  }
-
-  return {
+  return connect({
     exec: async (sql) => database.exec(sql),
-    run: async (sql, params) => void all(sql, params),
-    all: async (sql, params) => all(sql, params),
-    close: async () => {
-      statements.forEach((statement) => statement.finalize());
-      database.close();
+    close: async () => database.close(),
+    async prepare(sql) {
+      const statement = database.prepare(sql);
+      return { all: async (params) => statement.all(params), finalize: async () => statement.finalize() };
     },
-  };
+  });
 }
 
 export const openNodeSqliteBytes: OpenSqlBytes = async (bytes) => {

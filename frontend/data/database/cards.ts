@@ -2,17 +2,13 @@ import type { Library } from '../../src/logic/library/library';
 import type { Card, CardText, DraftCard, Lesson } from '../../src/logic/library/model';
 import type { Queries } from './database';
 
-export type CardRow = Omit<Card, 'aiGenerated' | 'lesson'> & { aiGenerated: number; lesson: string | null };
+/** A row as the JSON of a `Card`, booleans and lesson included. */
+export const CARD_JSON = `json_object('seq', seq, 'id', id, 'deckId', cards.deck_id, 'front', front, 'back', back,
+  'example', example, 'frontImagePath', front_image_path, 'backImagePath', back_image_path,
+  'aiGenerated', json(iif(ai_generated, 'true', 'false')), 'sourcePage', source_page, 'lesson', json(lesson),
+  'createdAt', created_at)`;
 
-export const CARD_COLUMNS = `cards.seq, cards.id, cards.deck_id AS deckId, front, back, example,
-  front_image_path AS frontImagePath, back_image_path AS backImagePath, ai_generated AS aiGenerated,
-  source_page AS sourcePage, lesson, created_at AS createdAt`;
-
-export const toCard = (row: CardRow): Card => ({
-  ...row,
-  aiGenerated: row.aiGenerated === 1,
-  lesson: row.lesson === null ? null : (JSON.parse(row.lesson) as Lesson),
-});
+const toCard = (row: { card: string }): Card => JSON.parse(row.card) as Card;
 
 export type NewCard = Omit<Card, 'seq' | 'deckId' | 'createdAt'>;
 
@@ -51,8 +47,8 @@ export async function selectCards(
   db: Queries,
   ...[deckId, { afterSeq, limit, search = '' }]: Parameters<Library['cards']>
 ): Promise<Card[]> {
-  const rows = await db.all<CardRow>(
-    `SELECT ${CARD_COLUMNS} FROM cards WHERE deck_id = ?1 AND seq > ?2
+  const rows = await db.all<{ card: string }>(
+    `SELECT ${CARD_JSON} AS card FROM cards WHERE deck_id = ?1 AND seq > ?2
        AND (front GLOB ?4 OR back GLOB ?4) ORDER BY seq LIMIT ?3`,
     [deckId, afterSeq, limit, anyCasePattern(search)],
   );
@@ -68,7 +64,9 @@ function anyCasePattern(text: string): string {
 }
 
 export async function selectCard(db: Queries, cardId: string): Promise<Card | null> {
-  const [row] = await db.all<CardRow>(`SELECT ${CARD_COLUMNS} FROM cards WHERE id = ?`, [cardId]);
+  const [row] = await db.all<{ card: string }>(`SELECT ${CARD_JSON} AS card FROM cards WHERE id = ?`, [
+    cardId,
+  ]);
   return row ? toCard(row) : null;
 }
 

@@ -4,7 +4,10 @@ import { upgrade } from './upgrades';
 
 export type Queries = Pick<SqlConnection, 'run' | 'all'>;
 
-/** Runs calls one at a time, in the order made, so that none lands inside another's transaction. */
+/**
+ * Runs calls one at a time, in the order made, so that none lands inside another's transaction.
+ * Any write that has resolved survives a kill. A transaction also waits for the disk, and survives a power cut.
+ */
 export type Database = SqlConnection & {
   /** `work` must use the queries it is given: the database's own would wait for it to end. */
   transaction<Result>(work: (queries: Queries) => Promise<Result>): Promise<Result>;
@@ -14,8 +17,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   const queued = createQueue();
 
   async function inTransaction<Result>(work: (queries: Queries) => Promise<Result>): Promise<Result> {
-    await connection.exec('BEGIN IMMEDIATE');
     try {
+      await connection.exec('PRAGMA synchronous = FULL; BEGIN IMMEDIATE');
       const result = await work(connection);
       await connection.exec('COMMIT');
       return result;
@@ -23,6 +26,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       // After some errors, a full disk among them, SQLite has rolled back already.
       await connection.exec('ROLLBACK').catch(() => undefined);
       throw error;
+    } finally {
+      await connection.exec('PRAGMA synchronous = NORMAL');
     }
   }
 

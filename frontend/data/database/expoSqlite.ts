@@ -1,15 +1,22 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { SqlConnection } from '../../src/logic/common/sql';
+import { connect } from './connection';
 import { becomeSoleOwner } from './soleOwner';
 
 const FILE = 'swipe-study.db';
 
-export const toConnection = (database: SQLiteDatabase): SqlConnection => ({
-  exec: (sql) => database.execAsync(sql),
-  run: async (sql, params = []) => void (await database.runAsync(sql, params)),
-  all: (sql, params = []) => database.getAllAsync(sql, params),
-  close: () => database.closeAsync(),
-});
+export const toConnection = (database: SQLiteDatabase): SqlConnection =>
+  connect({
+    exec: (sql) => database.execAsync(sql),
+    close: () => database.closeAsync(),
+    async prepare(sql) {
+      const statement = await database.prepareAsync(sql);
+      return {
+        all: async (params) => (await statement.executeAsync(params)).getAllAsync(),
+        finalize: () => statement.finalizeAsync(),
+      };
+    },
+  });
 
 export async function connectToLibrary(): Promise<SqlConnection> {
   await becomeSoleOwner();

@@ -1,15 +1,15 @@
 import type { SqlValue } from '../../src/logic/common/sql';
 import type { DeckWorkload } from '../../src/logic/library/library';
 import type { StudyCard, StudyStore } from '../../src/logic/scheduling/pick';
-import { latestBelievableDue, type Review } from '../../src/logic/scheduling/review';
-import { CARD_COLUMNS, toCard, type CardRow } from './cards';
+import { latestBelievableDue } from '../../src/logic/scheduling/review';
+import { CARD_JSON } from './cards';
 import type { Queries } from './database';
 
-type StudyRow = CardRow &
-  Omit<Review, 'known' | 'shownCount'> & { known: number | null; shownCount: number | null };
+const REVIEW_JSON = `json_object('shownCount', shown_count, 'lastShownAt', last_shown_at,
+  'known', json(CASE known WHEN 1 THEN 'true' WHEN 0 THEN 'false' END), 'ease', ease, 'dueAt', due_at)`;
 
 const studyCardAt = (seq: string): string => `
-  SELECT ${CARD_COLUMNS}, shown_count AS shownCount, last_shown_at AS lastShownAt, known, ease, due_at AS dueAt
+  SELECT json_object('card', ${CARD_JSON}, 'review', iif(card_seq, ${REVIEW_JSON}, NULL)) AS json
   FROM cards LEFT JOIN reviews ON card_seq = seq WHERE seq = ${seq}`;
 
 const firstOf = (table: string, where: string, order: string): string => `
@@ -24,9 +24,9 @@ const WAITING_CARD = studyCardAt(`coalesce(
 
 const SOONEST_CARD = studyCardAt(firstOf('reviews', 'true', 'due_at, card_seq'));
 
-// Selecting from cards makes this do nothing for a card deleted in the meantime.
+// A card deleted in the meantime has no deck, and its review is ignored.
 const SAVE_REVIEW = `
-  INSERT INTO reviews SELECT seq, deck_id, ?2, ?3, ?4, ?5, ?6 FROM cards WHERE seq = ?1
+  INSERT OR IGNORE INTO reviews VALUES (?1, (SELECT deck_id FROM cards WHERE seq = ?1), ?2, ?3, ?4, ?5, ?6)
   ON CONFLICT DO UPDATE SET shown_count = ?2, last_shown_at = ?3, known = ?4, ease = ?5, due_at = ?6`;
 
 export function createStudyStore(db: Queries): StudyStore {
@@ -36,19 +36,14 @@ export function createStudyStore(db: Queries): StudyStore {
     skip: number[],
     ...more: SqlValue[]
   ): Promise<StudyCard | null> {
-    const [row] = await db.all<StudyRow>(sql, [deckId, `,${skip.join()},`, ...more]);
-    if (!row) return null;
-    const { shownCount, lastShownAt, known, ease, dueAt, ...card } = row;
-    const review =
-      shownCount === null
-        ? null
-        : { shownCount, lastShownAt, known: known === null ? null : known === 1, ease, dueAt };
-    return { card: toCard(card), review };
+    const [row] = await db.all<{ json: string }>(sql, [deckId, `,${skip.join()},`, ...more]);
+    return row ? (JSON.parse(row.json) as StudyCard) : null;
   }
 
   return {
     lastTurn: async () => (await db.all<{ deck_seq: number }>('SELECT deck_seq FROM turn'))[0]?.deck_seq ?? 0,
     waitingCard: (deckId, skip, now) => select(WAITING_CARD, deckId, skip, now, latestBelievableDue(now)),
+    flush: async () => void (await db.all('PRAGMA wal_checkpoint')),
     soonestCard: (deckId, skip) => select(SOONEST_CARD, deckId, skip),
     saveReview: (card, { shownCount, lastShownAt, known, ease, dueAt }) =>
       db.run(SAVE_REVIEW, [

@@ -81,7 +81,7 @@ export async function upgrade(
       'Your cards were saved by a newer version of Swipe Study. They are untouched: update the app to open them.',
     );
   }
-  await connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL');
   for (const [from, sql] of STEPS.entries()) {
     if (from >= version)
       await inTransaction(() => connection.exec(`${sql} PRAGMA user_version = ${from + 1}`));

@@ -60,6 +60,7 @@ function createCardRing(): StudyStore {
   let lastDone = -1;
   return {
     lastTurn: async () => 0,
+    flush: async () => undefined,
     soonestCard: async () => null,
     saveReview: async (card) => void (lastDone = card.seq),
     async waitingCard(_deckId, skip) {

@@ -54,6 +54,7 @@ export class ScriptedPhone {
     },
     hideCow: () => void (this.cow = null),
     dismiss: () => void (this.shown = null),
+    clear: () => void (this.cow = this.shown = null),
     prepareCard: () => undefined,
     openApp: () => void (this.appOpenings += 1),
   };

@@ -30,6 +30,7 @@ export type BreakEvent =
 export type Effect =
   | { type: 'saveReview'; card: Card; review: Review }
   | { type: 'pick'; decks: Deck[]; round: Card[]; askedAt: Moment }
+  | { type: 'flushReviews' }
   | { type: 'moo' }
   | { type: 'openApp' };
 
@@ -47,6 +48,7 @@ export function step(before: BreakState, event: BreakEvent, at: Moment): Step {
   let state = move.state;
   if (!isCowVisible(state)) state = withoutUpcoming(putOff({ ...state, fingerDown: false }));
   state = comparedWithInterval(state);
+  if (isRunning(before.phase) && !isRunning(state.phase)) effects.push({ type: 'flushReviews' });
   if (!isCowVisible(state)) return { state, effects };
 
   const { phase, upcoming } = state;

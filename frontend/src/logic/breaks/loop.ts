@@ -7,7 +7,7 @@ import { step, type BreakEvent, type Effect } from './engine';
 import { PermissionRevoked, type Clock, type ForegroundWatcher, type OverlayHost } from './ports';
 import { progressOf, restore, sameStage, type Progress } from './progress';
 import { asSlide, sceneOf, type Scene } from './scene';
-import { isCounting, isCowVisible, type BreakState } from './state';
+import { isCounting, isCowVisible, isEligible, type BreakState } from './state';
 
 export type LoopParts = {
   watcher: ForegroundWatcher;
@@ -43,7 +43,7 @@ export function startBreakLoop(parts: LoopParts): BreakLoop {
       try {
         handle(next);
       } catch (error) {
-        giveUpOverlay(next, error);
+        if (next.type !== 'overlayLost') queue.push({ type: 'overlayLost', error });
       }
     }
   }
@@ -57,24 +57,18 @@ export function startBreakLoop(parts: LoopParts): BreakLoop {
     if (needsTicks !== isTicking) watcher.setTicking((isTicking = needsTicks));
 
     if (event.type === 'overlayLost') {
+      if ('error' in event && !(event.error instanceof PermissionRevoked)) {
+        reportProblem('The break could not be shown.', event.error);
+      }
       // Showing again waits for the next event, so that a window which keeps failing cannot spin.
       presented = null;
-      if ('error' in event && !(event.error instanceof PermissionRevoked))
-        reportProblem('The break could not be shown.', event.error);
+      overlay.clear();
     } else if (!presented || !looksAlike(presented, state)) {
       presented = state;
-      present(
-        overlay,
-        sceneOf(state),
-        result.effects.some((effect) => effect.type === 'moo'),
-      );
+      const moos = result.effects.some((effect) => effect.type === 'moo');
+      if (isEligible(state)) present(overlay, sceneOf(state), moos);
+      else overlay.clear();
     }
-  }
-
-  function giveUpOverlay(cause: BreakEvent, error: unknown): void {
-    overlay.dismiss();
-    overlay.hideCow();
-    if (cause.type !== 'overlayLost') queue.push({ type: 'overlayLost', error });
   }
 
   function carryOut(effect: Effect): void {
@@ -83,6 +77,11 @@ export function startBreakLoop(parts: LoopParts): BreakLoop {
       study
         .saveReview(effect.card, effect.review)
         .catch((error) => reportProblem('A review could not be saved, so that card will come again.', error));
+    }
+    if (effect.type === 'flushReviews') {
+      study
+        .flush()
+        .catch((error) => reportProblem('The break’s reviews could not be written to storage.', error));
     }
     if (effect.type === 'pick') {
       void pickCard(study, effect.decks, effect.round, effect.askedAt.now)

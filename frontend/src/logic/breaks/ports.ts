@@ -73,7 +73,10 @@ export interface OverlayHost {
   showCard(card: Card, n: number, total: number | null, place: CardPlace): void;
   /** Mounts, unseen, the card that a swipe would start the break with. */
   prepareCard(slide: Slide | null): void;
+  /** A card that a swipe dismisses slides off; any other goes at once. */
   dismiss(): void;
+  /** Takes everything away at once. */
+  clear(): void;
   openApp(): void;
   subscribe: Subscribe<OverlayEvent>;
 }

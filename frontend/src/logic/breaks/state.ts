@@ -70,11 +70,11 @@ function isWatchedScreen(state: BreakState): boolean {
 export const isCounting = (state: BreakState): boolean =>
   state.phase.status === 'counting' && isWatchedScreen(state);
 
+export const isEligible = (state: BreakState): boolean =>
+  !state.surroundings.keyboardUp && !state.surroundings.overlayBroken && isWatchedScreen(state);
+
 export const isCowVisible = (state: BreakState): boolean =>
-  state.phase.status !== 'counting' &&
-  !state.surroundings.keyboardUp &&
-  !state.surroundings.overlayBroken &&
-  isWatchedScreen(state);
+  state.phase.status !== 'counting' && isEligible(state);
 
 /** Whether a swipe may start the break, as the mode and the close button allow. */
 export const isArmed = (settings: Settings, waiting: Waiting): boolean =>

@@ -93,7 +93,6 @@ export function createOverlayHost(device: Device): OverlayHost & OverlayControls
       snapshot = event.snapshot;
       update({ screen: snapshot.screen });
     } else if (event.type === 'windowsRemoved') {
-      update({ ...EMPTY_SCENE, departing: null, mooing: false });
       events.emit({ type: 'overlayLost' });
     } else if (event.type === 'tick') {
       const { mooing, departing } = view.get();
@@ -108,6 +107,7 @@ export function createOverlayHost(device: Device): OverlayHost & OverlayControls
     view,
     settle,
     subscribe: events.subscribe,
+    clear: () => update({ ...EMPTY_SCENE, departing: null, mooing: false }),
     openApp: () => device.openOwnApp(),
     showCow(sound, look) {
       requirePermission();
@@ -118,7 +118,7 @@ export function createOverlayHost(device: Device): OverlayHost & OverlayControls
     hideCow: () => update({ cow: null, mooing: false }),
     showCard(card, n, total, { key, rating, previous, next }) {
       requirePermission();
-      update({ current: { key, card, n, total, rating }, previous, next, departing: null });
+      update({ current: { key, card, n, total, rating }, previous, next, departing: null, mooing: false });
     },
     prepareCard: (next) => update({ next }),
     dismiss() {

@@ -18,6 +18,8 @@ export interface StudyStore {
   soonestCard(deckId: string, skip: number[]): Promise<StudyCard | null>;
   /** Also passes the turn, unless it replaces the same showing's review. */
   saveReview(card: Card, review: Review): Promise<void>;
+  /** A saved review survives a kill; after this, a power cut too. No card waits for the disk. */
+  flush(): Promise<void>;
 }
 
 /** Picks the card to follow `round`: the cards that this sitting has shown since it last ran out of them. */

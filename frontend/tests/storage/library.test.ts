@@ -1,0 +1,132 @@
+import fc from 'fast-check';
+import { Cancelled } from '../../src/logic/common/checkpoint';
+import { explain } from '../../src/logic/common/errors';
+import { reviewShowing } from '../../src/logic/scheduling/review';
+import { cardsOf, draft, NOW, open } from './helpers';
+
+const picture = (extension = 'png') => ({ extension, read: async () => Uint8Array.of(1, 2, 3) });
+const FIRST_REVIEW = reviewShowing(null, null, NOW);
+
+test('any text comes back as it was saved', async () => {
+  const { library } = await open();
+  const awkward = fc.constantFrom(
+    "'); DROP TABLE cards; --",
+    '007',
+    '1e3',
+    'null',
+    '{"a":1}',
+    '\\u0041 "\n\t',
+    '🐄',
+  );
+  const text = fc
+    .oneof(awkward, fc.string({ unit: 'grapheme', minLength: 1 }))
+    .filter((one) => one.trim() !== '');
+  const property = fc.asyncProperty(
+    fc.array(fc.record({ front: text, back: text }), { minLength: 1 }),
+    async (cards) => {
+      const deck = await library.addDeck(draft(0, { cards }));
+      expect(await cardsOf(library, deck)).toMatchObject(cards);
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 40 });
+});
+
+test('a search ignores case in any script and has no wildcards', async () => {
+  const { library } = await open();
+  const cards = ['Ärger', 'МОСКВА', 'a*b', 'axb', '[x]^'].map((front) => ({ front, back: '-' }));
+  const deck = await library.addDeck(draft(0, { cards }));
+  const found = async (search) => (await cardsOf(library, deck, search)).map((card) => card.front);
+  expect(await Promise.all(['äR', 'москва', 'a*', '[x]^', '?'].map(found))).toEqual([
+    ['Ärger'],
+    ['МОСКВА'],
+    ['a*b'],
+    ['[x]^'],
+    [],
+  ]);
+});
+
+test('a side needs text or a picture', async () => {
+  const { library } = await open();
+  const deck = await library.addDeck(
+    draft(0, { cards: [{ front: '', back: 'cow', frontPicture: picture() }] }),
+  );
+  const [card] = await cardsOf(library, deck);
+  await library.editCard(card.id, { front: ' ', back: ' a cow ', example: '' });
+  expect(await library.card(card.id)).toMatchObject({ front: '', back: 'a cow', example: null });
+  await expect(library.editCard(card.id, { front: 'x', back: ' ', example: null })).rejects.toThrow(
+    'The back is empty',
+  );
+  await expect(library.addCard(deck.id, { front: '', back: 'x', example: null })).rejects.toThrow(
+    'The front is empty',
+  );
+});
+
+test('counts follow cards being added, reviewed and deleted', async () => {
+  const { library, study } = await open();
+  const deck = await library.addDeck(draft(1200));
+  await library.addCard(deck.id, { front: 'one more', back: 'card', example: null });
+  const [first, second, third] = await cardsOf(library, deck);
+  await Promise.all([study.saveReview(first, FIRST_REVIEW), study.saveReview(second, FIRST_REVIEW)]);
+  await Promise.all([library.deleteCard(second.id), library.deleteCard(third.id)]);
+  expect(library.decks.get()[0].cardCount).toBe(1199);
+  expect(await library.workload(FIRST_REVIEW.dueAt)).toEqual([{ deckId: deck.id, due: 1, unseen: 1198 }]);
+});
+
+test('pictures are stored once, under names of our own, and go with their deck', async () => {
+  const files = new Map();
+  const { library } = await open({ files });
+  const shared = picture('../../png');
+  const deck = await library.addDeck(
+    draft(0, { cards: ['a', 'b'].map((front) => ({ front, back: '', backPicture: shared })) }),
+  );
+  expect([...files.keys()]).toEqual([`${deck.id}/0.png`]);
+  await library.deleteDeck(deck.id);
+  expect(files.size).toBe(0);
+});
+
+test('a save cancelled half way leaves no deck, card or picture', async () => {
+  const files = new Map();
+  const { library, database } = await open({ files });
+  const cards = [{ front: 'a', back: 'b', frontPicture: picture() }, ...draft(2000).cards];
+  const saving = library.addDeck(
+    draft(0, { cards }),
+    async (done) => done > 1000 && Promise.reject(new Cancelled()),
+  );
+  await expect(saving).rejects.toBeInstanceOf(Cancelled);
+  expect([library.decks.get(), await database.all('SELECT * FROM cards'), files.size]).toEqual([[], [], 0]);
+});
+
+test('a database that really runs out of room says so, keeps what it had, and works again afterwards', async () => {
+  const { library, database } = await open();
+  await library.addDeck(draft(3));
+  await database.exec('PRAGMA max_page_count = 40');
+  expect(await library.addDeck(draft(5000)).catch(explain)).toMatch(/storage is full/);
+  await database.exec('PRAGMA max_page_count = 100000');
+  await library.addDeck(draft(5000));
+  expect(library.decks.get().map((deck) => deck.cardCount)).toEqual([3, 5000]);
+});
+
+test('a revision corrects untouched cards, and keeps progress, edits and deletions', async () => {
+  const { library, study } = await open();
+  const edition = (contentVersion) =>
+    draft(0, {
+      contentVersion,
+      cards: ['a', 'b', 'c'].map((meaningId) => ({
+        front: `${meaningId}${contentVersion}`,
+        back: '-',
+        lesson: { meaningId, reading: 'r' },
+      })),
+    });
+  const deck = await library.addDeck(edition(1));
+  const [a, b, c] = await cardsOf(library, deck);
+  await study.saveReview(a, FIRST_REVIEW);
+  await library.editCard(b.id, { front: 'mine', back: '-', example: null });
+  await library.deleteCard(c.id);
+  await library.reviseDeck(deck.id, edition(2));
+  const cards = await cardsOf(library, deck);
+  expect(cards.map((card) => [card.front, card.lesson.reading])).toEqual([
+    ['a2', 'r'],
+    ['mine', undefined],
+  ]);
+  expect(await study.soonestCard(deck.id, [])).toMatchObject({ card: { id: a.id }, review: FIRST_REVIEW });
+});
