@@ -27,6 +27,11 @@ describe('separators', () => {
     ['semicolons between cards', 'cat,gato;dog,perro;cow,vaca'],
     ['dashes, and semicolons between cards', 'cat - gato; dog - perro; cow - vaca'],
     ['made-up separators', 'cat##gato$$dog##perro$$cow##vaca$$'],
+    ['a doubled separator between cards', 'cat|gato||dog|perro||cow|vaca'],
+    [
+      'chat around quoted CSV',
+      'Sure, here:\n\n"cat","gato"\n"dog","perro"\n"cow","vaca"\n\nEnjoy, and good luck!',
+    ],
     ['tags as separators', 'cat<t>gato<card>dog<t>perro<card>cow<t>vaca'],
     ['a semicolon after each line', 'cat\tgato;\ndog\tperro;\ncow\tvaca;'],
     ['old Mac line ends', 'cat\tgato\rdog\tperro\rcow\tvaca'],
@@ -87,6 +92,11 @@ describe('separators', () => {
       'a whole set page',
       'Pets\nLearn\nTest\nTerms in this set (3)\ncat\ngato\ndog\nperro\ncow\nvaca\nAbout us\nHelp\nPrivacy\nTerms',
       PETS,
+    ],
+    [
+      'a dash inside a question',
+      'What is 5 - 3? - 2\nWhat is 4? - Four',
+      ['What is 5 - 3? => 2', 'What is 4? => Four'],
     ],
     ['one card', 'cat - gato', ['cat => gato']],
     [
@@ -192,6 +202,7 @@ describe('quizzes', () => {
     ],
     ['emoji', '1️⃣ Capital of Peru?\n✅ Answer: Lima\n2️⃣ Capital of Cuba?\n✅ Answer: Havana'],
     ['plain section names', 'Andes\nQ: Capital of Peru?\nA: Lima\n\nIslands\nQ: Capital of Cuba?\nA: Havana'],
+    ['a sign-off with no gap', 'Q: Capital of Peru?\nA: Lima\nQ: Capital of Cuba?\nA: Havana\nGood luck!'],
     ['German', 'F: Capital of Peru?\nA: Lima\n\nF: Capital of Cuba?\nA: Havana'],
     ['French', 'Q : Capital of Peru?\nR : Lima\n\nQ : Capital of Cuba?\nR : Havana'],
     ['Finnish', 'Kysymys 1: Capital of Peru?\nVastaus: Lima\n\nKysymys 2: Capital of Cuba?\nVastaus: Havana'],
@@ -348,6 +359,7 @@ test.each([
   'In May, the river rose over its banks and took the bridge.\n\nLater, the town built another one out of stone.\n\nBy June, carts were crossing it again every day.\n\nToday, nobody remembers the first one at all.',
   '1. Capital of Peru?\n2. Capital of Cuba?\n3. Capital of Mali?\n4. Capital of Chad?',
   '1. Capital of Peru?\nA) Quito\nB) Lima\n\n2. Capital of Cuba?\nA) Havana\nB) Nassau',
+  '[{"front": "cat", "back": "gato"}]',
   '- milk\n- eggs\n- flour\n- salt',
   'https://example.org/sets/12/spanish-flash-cards/',
 ])('makes no cards of %j', async (text) => {

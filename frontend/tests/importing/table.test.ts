@@ -26,6 +26,7 @@ describe('the same sheet, as people save it', () => {
     ['semicolons and empty rows', 'Frage;Antwort\nniño;child, kid\n;\ncafé;"coffee; café"\nsí;yes\n;\n;'],
     ['a sep line', 'sep=;\nniño;child, kid\ncafé;"coffee; café"\nsí;yes'],
     ['tabs', TSV],
+    ['tabs that line the backs up', TSV.replace('sí', 'sí\t')],
     ['pipes', TSV.replace(/\t/g, ' | ')],
     ['dashes', TSV.replace(/\t/g, ' - ')],
     [

@@ -87,7 +87,7 @@ export function guessCardBreak(sample: string, separator: string): string | null
     ';',
     ...symbolRuns(sample).filter((run) => run.trim().length > 1 || /[|~§#@]/.test(run)),
   ]
-    .filter((cardBreak) => !overlaps(separator, cardBreak))
+    .filter((cardBreak) => cardBreak.trim() !== separator.trim() && !separator.includes(cardBreak))
     .map((cardBreak) => {
       const pieces = piecesOf(sample, cardBreak);
       const hits = countOf(pieces, isCard);
@@ -103,10 +103,10 @@ export function guessCardBreak(sample: string, separator: string): string | null
 
 /** The commonest runs of symbols in a text, with their spaces: Quizlet lets its users make up separators. */
 function symbolRuns(text: string): string[] {
-  const runs = text.match(/ ?(?:<[a-z]{1,8}>|[-#$%&*+/:;<=>@\\^_|~→⇒↔➔＝｜§]{1,8}) ?/g) ?? [];
+  const runs = text.match(/ ?(?:<[a-z]{1,4}>|[-#$%&*+/:;<=>@\\^_|~→⇒↔➔＝｜§]{1,8}) ?/g) ?? [];
   return tally(runs.map((run) => (run.startsWith(' ') === run.endsWith(' ') ? run : run.trim())))
     .map(([run]) => run)
-    .filter((run) => !/^( -{1,2} | ?; ?| : |:\/\/)$/.test(run))
+    .filter((run) => !/^( -{1,2} | ?; ?| : |:\/\/|>|>?<\/?)$/.test(run))
     .slice(0, 5);
 }
 

@@ -14,6 +14,7 @@ const MAX_LINES = 400;
 
 /** Null if no layout would give cards. */
 export async function guessLayout(sample: string): Promise<Layout | null> {
+  if (/^\s*(\[\s*)?\{\s*"/.test(sample)) return null; // JSON, whose commas and colons would pass for separators
   const lines = (await readLines(sample, unwatched)).slice(0, MAX_LINES);
   if (setHeadingIn(lines) >= 0) return { kind: 'lines' };
   const fit = guessSeparator(sample, lines);

@@ -138,6 +138,9 @@ export async function readItems(lines: Line[], checkpoint: Checkpoint): Promise<
   function continuesItem(line: Line): boolean {
     if (line.heading || (item.start === 'loose' && !item.answer && item.options.length === 0)) return false;
     if (part.length === 0) return true;
+    const signsOff =
+      !next && item.answer !== null && line.marker === '' && /[!?]\W{0,8}$/.test(line.text.slice(-10));
+    if (signsOff && !awaitsMore()) return false;
     const isComplete = item.answer !== null || item.options.length > 0;
     const startsQuestion =
       (item.answer && answerFollows()) || optionsIn(next?.text ?? '', 0, false).length > 0;

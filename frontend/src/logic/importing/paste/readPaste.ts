@@ -1,13 +1,8 @@
 import { unwatched, type Checkpoint } from '../../common/checkpoint';
 import { UserError } from '../../common/errors';
-import { countOf, shareOf } from '../counting';
-import { namesColumns } from '../headings';
 import { MAX_INPUT_SIZE, type Imported } from '../imported';
 import { stage } from '../pacing';
-import { defaultMapping } from '../table/columns';
 import { readPreamble } from '../table/preamble';
-import { readTable } from '../table/table';
-import { tableCards } from '../table/tableCards';
 import { sampleOf, tidyText } from '../text';
 import { readAlternating } from './alternating';
 import { guessCardBreak } from './guessSeparator';
@@ -17,6 +12,7 @@ import { readMarkdownTables } from './markdownTable';
 import { readJoinedPairs, readPairs } from './pairs';
 import { readQuiz } from './quiz';
 import { splitter } from './separators';
+import { isSheet, readSheet } from './sheet';
 
 /** `layout` is null if none was chosen and none fits. */
 export type PastedCards = Imported & { layout: Layout | null };
@@ -49,41 +45,12 @@ async function readAs(layout: Layout, text: string, checkpoint: Checkpoint): Pro
     const sample = sampleOf(text);
     const cardBreak = guessCardBreak(sample, separator);
     if (cardBreak !== null) return readJoinedPairs(text, splitter(separator), cardBreak, checkpoint);
-    if (!isSheet(sample, separator.trim() || separator))
-      return readPairs(await readLines(text, first), separator, second);
-    const table = await readTable(text, first, separator.trim() || separator);
-    return tableCards(table, defaultMapping(table), second);
+    const delimiter = separator.trim() || separator;
+    if (isSheet(sample, delimiter)) return readSheet(text, delimiter, checkpoint);
+    return readPairs(await readLines(text, first), separator, second);
   }
   const read = { quiz: readQuiz, table: readMarkdownTables, lines: readAlternating }[layout.kind];
   return read(await readLines(text, first), second);
-}
-
-/** Whether the text is CSV or cells copied from a sheet: it has quoted cells, or more than two columns. */
-function isSheet(sample: string, delimiter: string): boolean {
-  if (readPreamble(sample).delimiter === delimiter) return true;
-  if (!['\t', ',', ';', '|'].includes(delimiter)) return false;
-  const lines = sample.split('\n').filter((line) => line.includes(delimiter));
-  const rows = lines.map((line) =>
-    line
-      .trim()
-      .split(delimiter)
-      .map((cell) => cell.trim()),
-  );
-  const wide = shareOf(rows, (cells) => countOf(cells, Boolean) > 2) > 0.5;
-  if (
-    rows.slice(0, 3).some((cells) => cells.length > 2 && namesColumns(cells)) ||
-    (wide && '\t|'.includes(delimiter))
-  )
-    return true;
-  // A spreadsheet quotes only cells that need it. An assistant quotes them all.
-  const needed = delimiter === '\t' ? '\\n' : `\\n${delimiter}`;
-  const quoted = new RegExp(
-    `(^|[${delimiter}] ?)"[^"\\t${needed}]*[${needed}][^"\\t]*"([${delimiter}]|$)`,
-    'm',
-  );
-  return (
-    quoted.test(sample) || (delimiter !== '\t' && shareOf(lines, (line) => /^"|"$/.test(line.trim())) > 0.5)
-  );
 }
 
 /** An assistant puts what is to be copied in code fences. In a quiz about code, the fences are part of the cards. */

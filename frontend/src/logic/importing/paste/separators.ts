@@ -11,7 +11,10 @@ export const QUESTION_MARK = '? ';
 
 /** The forms that people type, tried in turn. Spaces keep "X-ray" and "7:30" whole. */
 const FORMS = new Map<string, RegExp[]>([
-  [DASH, [/\s[-–—−]{1,2}(\s|$)/, /—{1,2}|[-–]\s(?!and |or |und |oder )|\s[-–](?=[^\d\s])/]],
+  [
+    DASH,
+    [/(?<=[?？])\s[-–—]\s/, /\s[-–—−]{1,2}(\s|$)/, /—{1,2}|[-–]\s(?!and |or |und |oder )|\s[-–](?=[^\d\s])/],
+  ],
   [COLON, [/:(\s|$)|：/]],
   [SPACES, [/\s{2,}/]],
   [QUESTION_MARK, [/(?<=\?)\s|(?<=？)/]],

@@ -37,10 +37,11 @@ export async function readTable(text: string, checkpoint: Checkpoint, given?: st
     ',;'.includes(delimiter) && !preamble.fromAnki
       ? intendedWidth(rawRows.slice(start, SAMPLE_ROWS), headed)
       : Infinity;
+  const aligned = delimiter === '\t' && !headed && !preamble.fromAnki && isAlignedByTabs(top);
   const rows: string[][] = [];
   await eachPaced(rawRows, stage(checkpoint, 70, 100), (cells, index) => {
     const row = trimmed(cells.length > width ? rejoin(cells, width, delimiter) : cells);
-    if (index >= start && row.some(Boolean)) rows.push(row);
+    if (index >= start && row.some(Boolean)) rows.push(aligned ? row.filter(Boolean) : row);
   });
   return {
     rows,
@@ -82,6 +83,15 @@ function labelsNumbers([first = [], ...rest]: string[][]): boolean {
   const overNumbers = (_: string, column: number): boolean =>
     body.every((cells) => /^[\d.,]+$/.test(cells[column] ?? ''));
   return body.length >= 5 && first.every((cell) => /^[^\d?]{0,30}$/.test(cell)) && first.some(overNumbers);
+}
+
+/** Whether pairs were lined up by hand, with more tabs after the short fronts. */
+function isAlignedByTabs(top: string[][]): boolean {
+  const pairs = top.filter((cells) => cells[0]);
+  return (
+    pairs.every((cells) => countOf(cells, Boolean) <= 2) &&
+    pairs.some((cells) => !cells[1] && countOf(cells, Boolean) === 2)
+  );
 }
 
 /** How many columns the writer meant. Typed by hand, "to speak, to talk" often lacks its quotes. */
