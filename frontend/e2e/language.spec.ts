@@ -83,6 +83,42 @@ test('on a narrow phone every word is a full target and its popover stays on the
   }
 });
 
+test('scrolling a card that overflows closes the popover', async ({ phone }) => {
+  const { words, gloss } = await study(phone, 'Japanese');
+  await phone.page.setViewportSize({ width: 480, height: 320 });
+  await phone.settle();
+  await words.first().click();
+  await expect(gloss).toBeVisible();
+  const { x, y } = await boxOf(words.first());
+  await phone.drag({ x: x + 24, y: y + 24 }, { x: x + 24, y: y - 20 });
+  expect((await boxOf(words.first())).y).toBeLessThan(y);
+  await expect(gloss).toBeHidden();
+  await expect(phone.currentPage).toContainText('1/5');
+});
+
+test.describe('with a finger', () => {
+  test.use({ hasTouch: true });
+
+  test('a word opens and closes its popover, and the card stays on its front', async ({ phone }) => {
+    const { words, gloss } = await study(phone, 'Hindi');
+    await words.last().tap();
+    await expect(gloss).toBeVisible();
+    await words.last().tap();
+    await phone.settle();
+    await expect(gloss).toBeHidden();
+    await expect(phone.front).toBeVisible();
+  });
+});
+
+test('a word with no kana is still Japanese in the list and the editor', async ({ phone, page }) => {
+  await phone.setUp([]);
+  await addLanguageDeck(phone, 'Japanese');
+  await phone.press(/^Japanese A1 from English/);
+  await expect(phone.text(/^水$/)).toHaveAttribute('lang', 'ja');
+  await phone.text(/^水$/).click();
+  await expect(page.getByRole('textbox', { name: 'Front' })).toHaveAttribute('lang', 'ja');
+});
+
 test('an Arabic passage starts at the right', async ({ phone }) => {
   await phone.setUp();
   await phone.paste(`${'الماء سائل شفاف لا لون له ولا رائحة. '.repeat(5)}\twater\nشمس\tsun`);

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { inLanguage } from './inLanguage';
 import { colors, radius, touchTarget } from './theme';
 import Words from './Words';
 
-type Props = TextInputProps & { label: string; error?: string | null; hideLabel?: boolean };
+type Props = TextInputProps & { label: string; error?: string | null; hideLabel?: boolean; lang?: string };
 
-export default function Field({ label, error, hideLabel, style, ...input }: Props): ReactElement {
+export default function Field({ label, error, hideLabel, lang, style, ...input }: Props): ReactElement {
+  const look = [styles.input, input.multiline && styles.multiline, !!error && styles.invalid, style];
   return (
     <View style={styles.field}>
       {!hideLabel && <Words kind="strong">{label}</Words>}
@@ -13,7 +15,7 @@ export default function Field({ label, error, hideLabel, style, ...input }: Prop
         aria-label={label}
         placeholder={hideLabel ? label : undefined}
         placeholderTextColor={colors.mutedOnSurface}
-        style={[styles.input, input.multiline && styles.multiline, !!error && styles.invalid, style]}
+        {...inLanguage(input.value ?? '', lang, look)}
         {...input}
       />
       {!!error && (

@@ -6,6 +6,8 @@ import Words from './Words';
 type Props = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
   title: string;
   detail?: string;
+  titleLang?: string;
+  detailLang?: string;
   /** Cuts the title and the detail to this many lines each. */
   lines?: number;
   onPress?: () => void;
@@ -18,6 +20,8 @@ type Props = Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityA
 export default function Row({
   title,
   detail,
+  titleLang,
+  detailLang,
   lines,
   onPress,
   action,
@@ -26,11 +30,11 @@ export default function Row({
 }: Props): ReactElement {
   const text = (
     <>
-      <Words kind="strong" onSurface numberOfLines={lines}>
+      <Words kind="strong" onSurface lang={titleLang} numberOfLines={lines}>
         {title}
       </Words>
       {!!detail && (
-        <Words kind="note" onSurface numberOfLines={lines}>
+        <Words kind="note" onSurface lang={detailLang} numberOfLines={lines}>
           {detail}
         </Words>
       )}

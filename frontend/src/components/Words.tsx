@@ -1,15 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
+import LanguageText from './LanguageText';
 import { colors } from './theme';
 
-type Props = TextProps & { kind?: 'heading' | 'strong' | 'body' | 'note'; onSurface?: boolean };
+type Props = TextProps & {
+  kind?: 'heading' | 'strong' | 'body' | 'note';
+  onSurface?: boolean;
+  lang?: string;
+};
 
 /** All running text: white on the ground, black on a surface. */
-export default function Words({ kind = 'body', onSurface, style, ...rest }: Props): ReactElement {
+export default function Words({ kind = 'body', onSurface, lang, style, ...rest }: Props): ReactElement {
   const plain = onSurface ? colors.onSurface : colors.onGround;
   const muted = onSurface ? colors.mutedOnSurface : colors.mutedOnGround;
   return (
-    <Text
+    <LanguageText
+      lang={lang}
       role={kind === 'heading' ? 'heading' : undefined}
       style={[styles.text, styles[kind], { color: kind === 'note' ? muted : plain }, style]}
       {...rest}

@@ -5,6 +5,7 @@ import { colors } from '../components/theme';
 import { motionMs } from '../components/useReducedMotion';
 import type { Rig } from './rig';
 import { SWIPE_STARTS_AT } from './SwipeArea';
+import { useGloss } from './useGloss';
 
 type Props = { rig: Rig; length: number; children: (fontSize: number) => ReactNode };
 
@@ -29,6 +30,7 @@ export default function FittedText({ rig, length, children }: Props): ReactEleme
   const [content, setContent] = useState({ height: 0, size });
   const [scrolled, setScrolled] = useState(0);
   const [offset] = useState(() => new Animated.Value(0));
+  const closeGloss = useGloss().close;
 
   const overflow = windowHeight > 0 ? Math.max(0, Math.floor(content.height - windowHeight)) : 0;
   if (overflow > 0 && content.size === size && size < SIZES.length - 1) setSize(size + 1);
@@ -42,6 +44,7 @@ export default function FittedText({ rig, length, children }: Props): ReactEleme
         scrolled < overflow ? -SCROLL_STARTS_AT : -NEVER,
         scrolled > 0 ? SCROLL_STARTS_AT : NEVER,
       ])
+      .onStart(closeGloss)
       .onUpdate(({ translationY }) => offset.setValue(after(translationY)))
       .onEnd(({ translationY, velocityY }) => {
         const toValue = after(translationY + velocityY * COAST_SECONDS);
@@ -50,7 +53,7 @@ export default function FittedText({ rig, length, children }: Props): ReactEleme
         const easing = Easing.out(Easing.cubic);
         Animated.timing(offset, { toValue, easing, duration: motionMs(350), useNativeDriver: false }).start();
       });
-  }, [rig, offset, overflow, scrolled]);
+  }, [rig, offset, overflow, scrolled, closeGloss]);
 
   const slidBy = (
     distance: number,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
 import ErrorBoundary from '../components/ErrorBoundary';
 import FlipCard from '../components/FlipCard';
 import type { Card } from '../logic/library/model';
 import CardFace, { type SpokenAction } from './CardFace';
+import GlossArea from './GlossArea';
 import type { Rig } from './rig';
 
 type Props = { rig: Rig; card: Card; flipped: boolean; onFlip: () => void; spokenActions: SpokenAction[] };
@@ -16,13 +16,7 @@ export default function StudyCard({ rig, card, flipped, onFlip, spokenActions }:
     <CardFace key={side} rig={rig} card={shown} side={side} spokenActions={spokenActions} />
   );
   return (
-    <Pressable
-      testID="card"
-      accessible={false}
-      tabIndex={-1}
-      onPress={() => rig.tapped(onFlip)}
-      style={styles.card}
-    >
+    <GlossArea rig={rig} onPress={onFlip}>
       <FlipCard
         flipped={flipped}
         face={(side) => (
@@ -36,10 +30,6 @@ export default function StudyCard({ rig, card, flipped, onFlip, spokenActions }:
           </ErrorBoundary>
         )}
       />
-    </Pressable>
+    </GlossArea>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-});

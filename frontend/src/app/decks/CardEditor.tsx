@@ -51,6 +51,7 @@ export default function CardEditor({ navigation, route }: RouteProps<'CardEditor
       <Field
         label={label}
         multiline
+        lang={name === 'front' ? card?.lesson?.lang : card?.lesson?.nativeLang}
         value={text[name]}
         onChangeText={(value) => setTyped({ ...typed, [name]: value })}
         error={hasTriedToSave ? errors[name] : null}
@@ -85,6 +86,7 @@ export default function CardEditor({ navigation, route }: RouteProps<'CardEditor
       <Field
         label="Example sentence (optional)"
         multiline
+        lang={card?.lesson?.lang}
         value={text.example ?? ''}
         onChangeText={(example) => setTyped({ ...typed, example })}
       />

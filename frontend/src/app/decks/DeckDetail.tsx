@@ -102,6 +102,8 @@ export default function DeckDetail({ navigation, route }: RouteProps<'DeckDetail
           <Row
             title={card.front || 'Picture'}
             detail={card.back || 'Picture'}
+            titleLang={card.lesson?.lang}
+            detailLang={card.lesson?.nativeLang}
             lines={2}
             onPress={() => navigation.navigate('CardEditor', { deckId, cardId: card.id })}
           >

@@ -1,5 +1,6 @@
 const KANA = /[ぁ-ゖァ-ヺ]/;
-const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+// Bounded, since a card can hold a very long run of digits.
+const STARTS_RIGHT_TO_LEFT = /^\P{L}{0,100}[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
 /** An imported card has no stated language, but only Japanese is written with kana. */
 export const languageOf = (text: string, stated: string | undefined): string | undefined =>
