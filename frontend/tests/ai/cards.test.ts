@@ -77,7 +77,9 @@ describe('prompts', () => {
       abbreviated,
       FACT,
     ]);
-    expect(questionRequest('Short. Too short.', 'English')).toBeNull();
+    expect(
+      questionRequest('and so ends a sentence that began on the page before.\nToo short.', 'English'),
+    ).toBeNull();
   });
 });
 
@@ -127,6 +129,7 @@ describe('replies', () => {
       'an answer from elsewhere',
       question('What is the rumen?', 'The rumen is a river in France, near Paris.'),
     ],
+    ['a statement', question('The largest is the rumen.')],
     ['a question about something else', question('Which microbes ferment grass?')],
     [
       'a question that holds its answer',

@@ -1,5 +1,5 @@
 import type { ModelRequest } from './modelPorts';
-import { isMostlyWords, sentencesOf, weightOf } from './text';
+import { isMostlyWords, QUESTION_END, sentencesOf, weightOf } from './text';
 
 export const MAX_FRONT = 160;
 export const MAX_BACK = 400;
@@ -7,6 +7,8 @@ export const MAX_BACK = 400;
 export const CONTEXT_TOKENS = 4096;
 const REPLY_TOKENS = 512;
 const MIN_ANSWER = 40;
+/** Part of a sentence that began on another page, or that leads into a list. */
+const FRAGMENT = /^\p{Ll}|[,:，、：،]$/u;
 
 /**
  * The runtime reads "<|…|>" as a control token, with which a document could end its own turn.
@@ -45,7 +47,8 @@ export function possibleAnswers(passage: string): string[] {
       weightOf(sentence) >= MIN_ANSWER &&
       sentence.length <= MAX_BACK &&
       isMostlyWords(sentence) &&
-      !/[?？؟]$/.test(sentence),
+      !QUESTION_END.test(sentence) &&
+      !FRAGMENT.test(sentence),
   );
 }
 
@@ -58,7 +61,7 @@ export function questionRequest(passage: string, language: string): ModelRequest
   if (answers.length === 0) return null;
   return request(
     passage,
-    `Make a quiz from the text above. Reply in JSON, where "answer" is the sentence with its most important fact and "question" is a short question in ${language} that this sentence answers.`,
+    `Make a quiz from the text above. Reply in JSON, where "answer" is an informative sentence from it and "question" is a short, specific question in ${language} that this sentence answers.`,
     { answer: { type: 'string', enum: answers }, question: textUpTo(MAX_FRONT) },
   );
 }
