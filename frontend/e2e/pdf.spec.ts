@@ -3,6 +3,8 @@ import * as make from '../tests/pdf/fixtures';
 import type { Phone } from './support/phone';
 import { expect, test } from './support/test';
 
+const DATABASE_WORKERS = 1;
+
 async function choose(phone: Phone, buffer: Buffer, name = 'Notes.pdf') {
   const chooser = phone.page.waitForEvent('filechooser');
   await phone.press(/^Choose (a|another) PDF$/);
@@ -36,7 +38,7 @@ test('slides become a deck, less the dropped card, and a break shows the picture
   await phone.flip();
   await expect(phone.back).toContainText('All have feathers');
   const widthOfPicture = () =>
-    phone.back.locator('img').evaluate((image: HTMLImageElement) => image.naturalWidth);
+    phone.currentPage.locator('img').evaluate((image: HTMLImageElement) => image.naturalWidth);
   await expect.poll(widthOfPicture).toBe(800);
 });
 
@@ -48,7 +50,7 @@ test('pdf.js loads only for a PDF, and OCR only for a scan', async ({ phone, pag
         .map(({ name }) => name)
         .join(),
     );
-  expect(await loaded()).not.toMatch(/vendor|PdfReader/);
+  expect(await loaded()).not.toMatch(/pdfjs|tesseract|PdfReader/);
   await choose(phone, await make.japanese('氷河', '雪が固まって流れる氷です。'));
   await expect(phone.text('雪が固まって流れる氷です。')).toBeVisible();
   expect(await loaded()).toMatch(/PdfReader/);
@@ -59,7 +61,7 @@ test('pdf.js loads only for a PDF, and OCR only for a scan', async ({ phone, pag
   await expect(
     phone.text(/1 page skipped \(page 2\): no text that could be read with confidence/),
   ).toBeVisible();
-  await expect.poll(() => page.workers().filter((worker) => worker.url().startsWith('blob:')).length).toBe(0);
+  await expect.poll(() => page.workers().length).toBe(DATABASE_WORKERS);
 });
 
 test('the user is told when the cap cuts a PDF short', async ({ phone }) => {
@@ -95,7 +97,7 @@ test('reading shows its page and can be cancelled, and the next PDF is read', as
   await phone.press('Cancel');
   await choose(phone, await make.glossary(make.RIVERS));
   await expect(phone.button('Save 3 cards')).toBeVisible();
-  await expect.poll(() => page.workers().filter((worker) => worker.url().startsWith('blob:')).length).toBe(0);
+  await expect.poll(() => page.workers().length).toBe(DATABASE_WORKERS);
   await expect(phone.button('Save 3 cards')).toBeVisible();
 });
 

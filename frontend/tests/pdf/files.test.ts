@@ -8,6 +8,7 @@ import * as make from './fixtures';
 const FILES = {
   glossary: () => make.glossary(make.RIVERS),
   long: () => make.glossary(Array.from({ length: 520 }, (_, n) => [`Cube of ${n}`, `It comes to ${n ** 3}`])),
+  textbook: () => make.textbook(3),
   slides: () => make.slides(make.ANIMALS),
   scan: () => make.scan([make.GLACIERS, null]),
   japanese: () => make.japanese('氷河', '雪が固まって流れる氷です。'),
@@ -46,6 +47,12 @@ test('a table gives a card for each row, without its header or page number', () 
 test('a long table stops at 500 cards and loses no row at a page break', () => {
   expect(sides('long')).toEqual(
     Array.from({ length: 500 }, (_, n) => [`Cube of ${n}`, `It comes to ${n ** 3}`]),
+  );
+});
+
+test('two columns whose paragraphs happen to be level are no table', () => {
+  expect(sides('textbook').map(([front]) => front)).toEqual(
+    [1, 2, 3].flatMap((n) => ['', ' (2)', ' (3)'].map((part) => `Landform number ${n}${part}`)),
   );
 });
 

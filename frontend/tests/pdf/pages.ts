@@ -37,5 +37,5 @@ export function layoutOf(...pages) {
   );
 }
 
-export const cardsOf = async (...pages) => makeCards(await layoutOf(...pages)).cards;
+export const cardsOf = async (...pages) => (await makeCards(await layoutOf(...pages), async () => {})).cards;
 export const sidesOf = async (...pages) => (await cardsOf(...pages)).map(({ front, back }) => [front, back]);

@@ -246,6 +246,19 @@ describe('slides', () => {
     ]);
   });
 
+  test('the course’s name above every slide is not their title', async () => {
+    const names = ['Rain', 'Snow', 'Hail', 'Fog', 'Dew', 'Frost'];
+    const deck = names.map((name) => ({
+      ...slide('Weather 101', []),
+      spans: [
+        span('Weather 101', 40, 40, { size: 32 }),
+        span(name, 40, 110, { size: 26 }),
+        span(`• ${name} is one form of water`, 50, 170, { size: 18 }),
+      ],
+    }));
+    expect((await cardsOf(...deck)).map((card) => card.front)).toEqual(names);
+  });
+
   test('a title that says nothing alone takes the one before it', async () => {
     const deck = [
       slide('Wind power', ['• Turbines turn moving air into current']),

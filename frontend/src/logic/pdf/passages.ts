@@ -22,6 +22,7 @@ export function passagesOf(pages: LaidOutPage[]): Passage[] {
     return { page: number, text: (end < 0 ? lines : lines.slice(0, end)).join('\n') };
   });
   return passages.filter(
-    ({ text }, index) => wordCount(text) >= MIN_WORDS && !passages[index + 1]?.text.startsWith(text),
+    ({ text }, index) =>
+      wordCount(text.slice(0, 300)) >= MIN_WORDS && !passages[index + 1]?.text.startsWith(text),
   );
 }

@@ -109,7 +109,7 @@ export async function readPdf(
       throw new UserError(['No text could be read in this PDF.', ...describeSkipped(skipped)].join(' '));
     }
     const layout = await layOut(pages, (done, total) => listener.progress({ step: 'cards', done, total }));
-    const made = makeCards(layout);
+    const made = await makeCards(layout, () => listener.progress({ step: 'cards', done: 1, total: 1 }));
     const cards = await withPictures(made.cards, document, platform, listener);
     const passages = passagesOf(layout.pages);
     const sample = passages

@@ -42,7 +42,11 @@ function packed(points: Point[], mostCards: number): Point[][] {
       cards.length === 1 && used > evenShare && point.depth <= 1 && !endsWithColon(points[index - 1]!.text);
     if (isHalfway || (used > MAX_BACK_LENGTH / 4 && needed > room)) {
       if (cards.length === mostCards) break;
-      cards.push([]);
+      // Points under another make little sense without it.
+      const parent = points
+        .slice(Math.max(index - 12, 0), index)
+        .findLast((above) => above.depth < point.depth);
+      cards.push(parent && point.depth > 1 && parent.text.length < MAX_BACK_LENGTH / 3 ? [parent] : []);
     }
     const card = cards.at(-1)!;
     const left = MAX_BACK_LENGTH - lengthOf(card) - lineOf({ ...point, text: '' }).length;

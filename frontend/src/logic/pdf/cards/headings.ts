@@ -12,8 +12,9 @@ export function headingRank(
   body: BodyStyle,
 ): number | null {
   const { text, size, marker, lineCount, face } = paragraph;
+  if (lineCount > 3 || face === 'math' || !canBeFront(text)) return null;
   const words = wordCount(text);
-  if (!canBeFront(text) || lineCount > 3 || words > 18 || face === 'math') return null;
+  if (words > 18) return null;
   const isDate = /, \d{4}$|، \p{Nd}{4}$/u.test(text);
   if (CAPTION.test(text) || /^A(?:nswer)?: /.test(text) || /[,;]$/.test(text) || isDate) return null;
 

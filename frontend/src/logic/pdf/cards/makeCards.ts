@@ -1,5 +1,6 @@
 import type { Layout } from '../layout/blocks';
 import { MAX_CARDS } from '../limits';
+import { flatMapPausing, type Pause } from '../pausing';
 import { share } from '../statistics';
 import { fingerprint } from '../text';
 import { cardsOf } from './backs';
@@ -25,14 +26,15 @@ function distinct(cards: PdfCard[]): PdfCard[] {
   });
 }
 
-export function makeCards({ pages, body }: Layout): MadeCards {
-  const topics =
-    share(pages, (page) => page.isSlide) > 0.5
-      ? slideTopics(pages)
-      : proseTopics(
-          pages.flatMap((page) => page.blocks),
-          body,
-        );
-  const cards = distinct(topics.flatMap(cardsOf));
+export async function makeCards({ pages, body }: Layout, pause: Pause): Promise<MadeCards> {
+  const isPresentation = share(pages, (page) => page.isSlide) > 0.5;
+  const topics = await (isPresentation
+    ? slideTopics(pages, pause)
+    : proseTopics(
+        pages.flatMap((page) => page.blocks),
+        body,
+        pause,
+      ));
+  const cards = distinct(await flatMapPausing(topics, cardsOf, pause));
   return { cards: cards.slice(0, MAX_CARDS), found: cards.length };
 }

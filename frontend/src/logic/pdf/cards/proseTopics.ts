@@ -9,6 +9,7 @@ import {
   startsLowerCase,
   wordCount,
 } from '../text';
+import { forEachPausing, type Pause } from '../pausing';
 import { headingRank, isTitleLike } from './headings';
 import { createTableReader } from './tableTopics';
 import { canBeFront, definitionsIn, type Entry, entryIn, isListedEntry } from './terms';
@@ -43,7 +44,7 @@ function acrossBreaks(blocks: Block[], body: BodyStyle): Block[] {
         open = endsSentence(block.text) ? -1 : open;
         continue;
       }
-      const isRunning = wordCount(block.text) >= 8 && block.size > body.size * 0.92;
+      const isRunning = block.text.length > 40 && block.size > body.size * 0.92;
       if (isRunning && !endsSentence(block.text) && !endsWithColon(block.text)) open = joined.length;
       else if (sameStyle) open = -1;
     }
@@ -78,7 +79,7 @@ const isUnanswered = ({ front, points }: Topic): boolean =>
   isQuestion(front) && points.length > 1 && points.every((point) => isLettered(point.marker ?? point.text));
 
 /** The topics of a book, a paper, notes or a glossary: sections, terms, questions, captions and rows. */
-export function proseTopics(pageBlocks: Block[], body: BodyStyle): Topic[] {
+export async function proseTopics(pageBlocks: Block[], body: BodyStyle, pause: Pause): Promise<Topic[]> {
   const blocks = acrossBreaks(pageBlocks, body);
   const topics: Topic[] = [];
   const readTable = createTableReader(false);
@@ -173,7 +174,7 @@ export function proseTopics(pageBlocks: Block[], body: BodyStyle): Topic[] {
     owner?.pictures.push(region);
   }
 
-  blocks.forEach((block, index) => {
+  function readBlock(block: Block, index: number): void {
     const [previous, next] = [blocks[index - 1], blocks[index + 1]];
     const inList = isListedEntry(blocks, index);
     const rank =
@@ -186,7 +187,9 @@ export function proseTopics(pageBlocks: Block[], body: BodyStyle): Topic[] {
     if (block.type === 'table') readTable(block).forEach(add);
     else if (block.type === 'illustration') readPicture(block, next);
     else if (!CAPTION.test(block.text) && !CONTENTS_LINE.test(block.text)) readParagraph(block, inList);
-  });
+  }
+
+  await forEachPausing(blocks, readBlock, pause);
   const isCoverMatter = (topic: Topic): boolean =>
     topic.page === 1 &&
     topic.mostCards > 1 &&

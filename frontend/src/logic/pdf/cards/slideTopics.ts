@@ -3,6 +3,7 @@ import type { LaidOutPage } from '../layout/blocks';
 import { isAllBold } from '../layout/paragraphs';
 import { MAX_BACK_LENGTH } from '../limits';
 import type { Block, Illustration, Paragraph, Table } from '../page';
+import { flatMapPausing, type Pause } from '../pausing';
 import { prevailing, share, sum } from '../statistics';
 import { endsSentence, endsWithColon, fingerprint, isQuestion, letterCount, wordCount } from '../text';
 import { createTableReader } from './tableTopics';
@@ -16,6 +17,7 @@ import {
   DEPENDENT,
   GLOSSARY,
   HOUSEKEEPING,
+  INSTRUCTION,
   OF_WHOLE_TALK,
   PARTICULARS,
 } from './vocabulary';
@@ -31,10 +33,13 @@ const isParagraph = (block: Block): block is Paragraph => block.type === 'paragr
 
 /** The largest text at the top, and the subtitle close under it. */
 function headingOf(paragraphs: Paragraph[], height: number): Paragraph[] {
+  const isHighUp = (one: Paragraph): boolean =>
+    one.top < height * (one === paragraphs[0] && isAllBold(one) ? 0.33 : 0.25);
+  const usualSize = prevailing(paragraphs, (one) => one.size) ?? 0;
+  const isInTitleType = ({ face, size, marker }: Paragraph): boolean =>
+    (face === 'prose' && marker !== '•') || (face !== 'math' && size > usualSize * 1.3);
   const title = paragraphs
-    .filter(
-      (one) => one.top < height * 0.25 && one.marker !== '•' && one.face !== 'math' && canBeFront(one.text),
-    )
+    .filter((one) => isHighUp(one) && isInTitleType(one) && canBeFront(one.text))
     .reduce<Paragraph | null>((best, one) => (!best || one.size > best.size * 1.05 ? one : best), null);
   if (!title || (endsSentence(title.text) && !isQuestion(title.text) && title.top > height * 0.15)) return [];
   const subtitle = paragraphs.find(
@@ -115,6 +120,9 @@ function groupsOf(paragraphs: Paragraph[]): Group[] {
   return groups;
 }
 
+const isSubheading = (text: string): boolean =>
+  isQuestion(text) || (wordCount(text) <= 6 && !endsSentence(text) && !CLAUSE_WORD.test(text));
+
 /** The group as a topic of its own, where it is a term with its definition or a subheading with its points. */
 function ownTopic(
   { head, points: [, ...under] }: Group,
@@ -125,9 +133,8 @@ function ownTopic(
   const label = entry?.term ?? bareHeading(head.text);
   if (ASIDE.test(label) || !canBeFront(label)) return null;
   const words = wordCount(entry?.definition ?? '') + sum(under, (point) => wordCount(point.text));
-  const isSubheading =
-    isQuestion(label) || (wordCount(label) <= 6 && !endsSentence(label) && !CLAUSE_WORD.test(label));
-  if (words < 4 || !(entry || (isSubheading && isCrowded))) return null;
+
+  if (words < 4 || !(entry || (isSubheading(label) && isCrowded))) return null;
   const topic = topicOf(qualified(context, label), head.page, entry?.definition);
   const shallowest = Math.min(...under.map((point) => point.depth));
   topic.points.push(
@@ -161,13 +168,25 @@ function topicsOn(slide: Slide, title: string, readTable: ReturnType<typeof crea
   return [...(title === '' || isThin || onlyAsks ? [] : [main]), ...own, ...rows];
 }
 
+/** Where slides share a title, the one point that all the rest hangs from tells them apart. */
+function withOwnTitle(slide: Slide): Slide {
+  const [only, ...others] = groupsOf(withoutLabels(slide.paragraphs));
+  const label = only && others.length === 0 && only.head.face === 'prose' ? bareHeading(only.head.text) : '';
+  if (!canBeFront(label) || !isSubheading(label) || entryIn(only!.head)) return slide;
+  const paragraphs = slide.paragraphs.filter((one) => one !== only!.head);
+  return { ...slide, title: qualified(slide.title, label), paragraphs };
+}
+
+const isClasswork = ({ title, paragraphs }: Slide): boolean =>
+  CLASSWORK.test(title) || INSTRUCTION.test(paragraphs[0]?.text ?? '');
+
 const isCover = ({ page, paragraphs }: Slide): boolean =>
   page === 1 &&
   paragraphs.every((one) => one.marker === null && !(endsSentence(one.text) && wordCount(one.text) > 6));
 
 /** The topics of a presentation: each slide under its title, and the terms that slides define. */
-export function slideTopics(pages: LaidOutPage[]): Topic[] {
-  const slides = pages.map(slideOf);
+export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<Topic[]> {
+  const slides = await flatMapPausing(pages, (page) => [slideOf(page)], pause);
   const readTable = createTableReader(true);
   const onCover = slides[0] && isCover(slides[0]) ? pages[0]!.blocks.filter(isParagraph) : [];
   const talk = onCover
@@ -175,21 +194,29 @@ export function slideTopics(pages: LaidOutPage[]): Topic[] {
     .sort((a, b) => b.size - a.size)[0]?.text;
   const titles = new Set(slides.map((slide) => fingerprint(slide.title)));
   const isAgenda = ({ page, title, paragraphs }: Slide): boolean =>
-    (page === 2 && title === talk && paragraphs.every((one) => wordCount(one.text) <= 6)) ||
+    (page === 2 &&
+      onCover.some((one) => one.text === title) &&
+      paragraphs.every((one) => wordCount(one.text) <= 10)) ||
     (page <= 4 &&
       paragraphs.length >= 3 &&
       share(paragraphs, (one) => titles.has(fingerprint(bareHeading(one.text)))) > 0.5);
   let subject = talk;
-  return slides.flatMap((slide, index) => {
+
+  function topicsOf(slide: Slide, index: number): Topic[] {
     const { title } = slide;
-    if (isCover(slide) || isAgenda(slide) || HOUSEKEEPING.test(title) || CLASSWORK.test(title)) return [];
+    if (isCover(slide) || isAgenda(slide) || HOUSEKEEPING.test(title) || isClasswork(slide)) return [];
     const leans = DEPENDENT.test(title) || ASIDE.test(title);
     if (!leans && title !== '') subject = title;
     if (isStepTowards(slide, slides[index + 1])) return [];
+    const isShared = [index - 1, index + 1].some(
+      (near) => slides[near]?.title === title && !isStepTowards(slides[near], slide),
+    );
+    const shown = isShared ? withOwnTitle(slide) : slide;
     return topicsOn(
-      slide,
-      leans ? qualified(OF_WHOLE_TALK.test(title) ? talk : subject, title) : title,
+      shown,
+      leans ? qualified(OF_WHOLE_TALK.test(title) ? talk : subject, shown.title) : shown.title,
       readTable,
     );
-  });
+  }
+  return flatMapPausing(slides, topicsOf, pause);
 }

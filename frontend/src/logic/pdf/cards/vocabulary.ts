@@ -33,7 +33,7 @@ export const DEPENDENT = whole(
     'abstract|introduction|background|overview|motivation|summary|conclusions?|discussion|results?|method(?:s|ology)?',
     'history|definitions?|theorem|lemma|proof|properties|types|features|applications|uses|causes|effects|symptoms',
     '(?:dis)?advantages?|pros?|cons?|benefits|limitations|(?:potential )?problems?|solutions?|goals?|purpose',
-    '(?:key |main |basic )?ideas?|intuition|inputs?|outputs?|syntax|recap|review|practice|exercises?',
+    '(?:key |main |basic )?ideas?|intuition|inputs?|outputs?|syntax|parameters|recap|review|practice|exercises?',
     'introducción|resumen|definición|ventajas|desventajas|conclusión|définition|résumé|einleitung|vorteile|nachteile',
   ),
 );
@@ -101,5 +101,15 @@ export const IMPRINT =
   /^(?:by|from) |(?:, |، )\p{Nd}{4}$|universi|department|institut|college|school of|\blab\b|\S@\S/iu;
 
 /** Slide titles over a task for the class, which has no answer to learn. */
-export const CLASSWORK =
-  /^(?:(?:in-class |group |class )?(?:exercises?|activity|discussion questions?)|practice|quiz|poll|(?:live )?demo|assignments?|ejercicios?|exercices?|übung(?:en)?)(?:$| ?[\d#:!])|\bhomework\b/iu;
+export const CLASSWORK = new RegExp(
+  anyOf(
+    '(?:^|\\s)(?:exercises?|quiz|poll|demo|ejercicios?|exercices?|übung(?:en)?)(?:$| ?[\\d#:!])',
+    '^(?:(?:in-class |group |class )?activity|discussion questions?|practice|assignments?|lab|practical(?: time| work)?|think|pair|share|vote)(?:$| ?[\\d#:!])',
+    '\\bhomework\\b',
+  ),
+  'iu',
+);
+
+/** A task says so in its text too. */
+export const INSTRUCTION =
+  /\d+ ?(?:min(?:ute)?|sec(?:ond)?)s?\.?\)|\b(?:discuss|work|talk) (?:with|in) (?:your|a|pairs|groups)\b/i;

@@ -13,14 +13,12 @@ import type { Grid } from './tables';
 export type LaidOutPage = { number: number; height: number; isSlide: boolean; blocks: Block[] };
 export type Layout = { pages: LaidOutPage[]; body: BodyStyle };
 
-function wordsOf(lines: Line[]): Set<string> {
-  const words = new Set<string>();
+function collectWords(words: Set<string>, { lines }: Page): void {
   for (const { text } of lines) {
     // The first and the last may be halves of a word.
     for (const word of text.toLowerCase().match(/(?<=\P{L})\p{Ll}{2,20}(?!\p{L}|-$)/gu) ?? [])
       words.add(word);
   }
-  return words;
 }
 
 function bodyStyleOf(pages: Page[]): BodyStyle {
@@ -43,7 +41,7 @@ function bodyStyleOf(pages: Page[]): BodyStyle {
     font: prevailing(lines, (line) => line.font) ?? '',
     face: prevailing(lines, (line) => line.face) ?? 'prose',
     bold: prevailing(lines, isAllBold) ?? false,
-    words: wordsOf(lines),
+    words: new Set(),
     leading: Math.min(median(leadings), 2.5),
   };
 }
@@ -127,7 +125,11 @@ function blocksOf(page: Page, body: BodyStyle): Block[] {
 export async function layOut(pages: Page[], checkpoint: Checkpoint): Promise<Layout> {
   const body = bodyStyleOf(pages);
   const repeats: Repeats = new Map();
-  for (const page of pages) countRepeats(repeats, page, body.size);
+  for (const page of pages) {
+    await checkpoint(0, pages.length);
+    countRepeats(repeats, page, body.size);
+    collectWords(body.words, page);
+  }
   const laidOut: LaidOutPage[] = [];
   for (const page of pages) {
     await checkpoint(laidOut.length, pages.length);

@@ -12,7 +12,7 @@ const PAGE_NUMBER =
 const IMPRINT = /https?:\/\/|www\.|©|copyright|all rights reserved/i;
 
 const inMargin = (line: Line, page: Page): boolean =>
-  line.bottom < page.height * MARGIN || line.top > page.height * (1 - MARGIN);
+  line.top < page.height * MARGIN || line.top > page.height * (1 - MARGIN);
 
 /** The text as it is, and with each number counted from the page's own, as a page number would be. */
 function textKeys(line: Line, page: Page, bodySize: number): string[] {
@@ -77,7 +77,8 @@ export function withoutFurniture(page: Page, repeats: Repeats, bodySize: number,
     if (PAGE_NUMBER.test(line.text) || IMPRINT.test(line.text))
       return standsApart(line) || seenOn(line) > 1 || /^page \d/i.test(line.text);
     const isTitle = line.top < page.height / 2 && line.size > bodySize && line.size >= largest * 0.95;
-    if (isTitle) return false;
+    // A title may last for some slides. One that is on nearly all of them is the course's name.
+    if (isTitle) return seenOn(line) >= Math.max(6, pageCount * 0.7);
     const isSmall = line.size < bodySize * 0.9;
     const atEdge = line.bottom < page.height * 0.08 || line.top > page.height * 0.92;
     if (isSmall || (atEdge && standsApart(line))) return seenOn(line) >= 2;

@@ -1,7 +1,7 @@
 import { type Box, boundsOf, middleOf, widthOf } from '../geometry';
 import type { Line } from '../page';
 import { median, share } from '../statistics';
-import { endsSentence, wordCount } from '../text';
+import { endsSentence, isQuestion, wordCount } from '../text';
 import { type Band, linesOf } from './bands';
 import { firstWordWidth, isAllBold } from './paragraphs';
 
@@ -51,11 +51,14 @@ export function looksLikeTable(before: Line[], after: Line[], rules: Box[], x: n
   );
   if (ruled.size >= 2 && ruled.size >= before.length / 8) return true;
 
-  const wraps = share(before, (line) => /^\p{Lu}/u.test(line.text) || endsSentence(line.text)) < 0.85;
-  const isLong = (line: Line): boolean => wordCount(line.text) >= 5 || widthOf(line) > line.size * 13;
-  if (wraps && share(before, isLong) >= 0.5) {
-    const [starts = [], otherStarts = []] = blockStarts([before, after]);
-    return starts.length >= 3 && shareLevelWith(starts, otherStarts) >= 0.75;
+  if (share(before, (line) => wordCount(line.text) >= 5 || widthOf(line) > line.size * 13) >= 0.5) {
+    // Long first cells ask or name something. Running text ends in full stops.
+    const wraps = share(before, (line) => /^[\p{Lu}¿]/u.test(line.text) || isQuestion(line.text)) < 0.85;
+    const [starts = [], otherStarts = []] = wraps ? blockStarts([before, after]) : [before, after];
+    const statements = before.filter((line) => endsSentence(line.text) && !isQuestion(line.text));
+    const areCells =
+      starts.length >= Math.max(3, before.length / 4) && statements.length < starts.length * 0.3;
+    return areCells && shareLevelWith(starts, otherStarts) >= 0.75;
   }
   const isList = share(before, (line) => line.marker === '•') >= 0.4;
   if (isList) return shareLevelWith(before, after) >= 0.8;
