@@ -2,6 +2,9 @@ import type { Box } from './geometry';
 
 export type Face = 'prose' | 'code' | 'math' | 'dingbat';
 
+/** The font of text that OCR has read. */
+export const SCANNED = 'scan';
+
 /** A run of text in one font, as the PDF draws it. */
 export type Span = {
   text: string;

@@ -68,7 +68,7 @@ function legible(point: Point): Point[] {
   const whole = text.includes(LOST_SIGN)
     ? joinSentences(sentencesOf(text).filter((one) => !one.includes(LOST_SIGN)))
     : text;
-  return /[\p{L}\p{N}]/u.test(whole) ? [{ ...point, text: whole }] : [];
+  return /[\p{L}\p{N}{}]/u.test(whole) ? [{ ...point, text: whole }] : [];
 }
 
 /** The largest picture, together with those so near it that they are parts of one figure. */

@@ -1,107 +1,26 @@
-import { touches } from '../geometry';
 import type { LaidOutPage } from '../layout/blocks';
 import { isAllBold } from '../layout/paragraphs';
 import { MAX_BACK_LENGTH } from '../limits';
-import type { Block, Illustration, Paragraph, Table } from '../page';
+import type { Paragraph } from '../page';
 import { flatMapPausing, type Pause } from '../pausing';
-import { prevailing, share, sum } from '../statistics';
-import { endsSentence, endsWithColon, fingerprint, isQuestion, letterCount, wordCount } from '../text';
+import { share, sum } from '../statistics';
+import { endsSentence, fingerprint, isQuestion, wordCount } from '../text';
+import {
+  isClasswork,
+  isCover,
+  isParagraph,
+  isStepTowards,
+  type Slide,
+  slideOf,
+  withoutLabels,
+} from './slide';
 import { createTableReader } from './tableTopics';
 import { canBeFront, entryIn } from './terms';
 import { bareHeading, type Point, pointOf, qualified, type Topic, topicOf } from './topic';
-import {
-  ASIDE,
-  CAPTION,
-  CLASSWORK,
-  CLAUSE_WORD,
-  DEPENDENT,
-  GLOSSARY,
-  HOUSEKEEPING,
-  INSTRUCTION,
-  OF_WHOLE_TALK,
-  PARTICULARS,
-} from './vocabulary';
-
-type Slide = { page: number; title: string; paragraphs: Paragraph[]; others: (Illustration | Table)[] };
+import { ASIDE, CLAUSE_WORD, DEPENDENT, GLOSSARY, HOUSEKEEPING, OF_WHOLE_TALK } from './vocabulary';
 
 /** A top-level point and the points under it. */
 type Group = { head: Paragraph; points: Point[] };
-
-const LINK = /https?:\/\/|www\.|\S@\S+\.\w/;
-
-const isParagraph = (block: Block): block is Paragraph => block.type === 'paragraph';
-
-/** The largest text at the top, and the subtitle close under it. */
-function headingOf(paragraphs: Paragraph[], height: number): Paragraph[] {
-  const isHighUp = (one: Paragraph): boolean =>
-    one.top < height * (one === paragraphs[0] && isAllBold(one) ? 0.33 : 0.25);
-  const usualSize = prevailing(paragraphs, (one) => one.size) ?? 0;
-  const isInTitleType = ({ face, size, marker }: Paragraph): boolean =>
-    (face === 'prose' && marker !== '•') || (face !== 'math' && size > usualSize * 1.3);
-  const title = paragraphs
-    .filter((one) => isHighUp(one) && isInTitleType(one) && canBeFront(one.text))
-    .reduce<Paragraph | null>((best, one) => (!best || one.size > best.size * 1.05 ? one : best), null);
-  if (!title || (endsSentence(title.text) && !isQuestion(title.text) && title.top > height * 0.15)) return [];
-  const subtitle = paragraphs.find(
-    (one) =>
-      one.top > title.top &&
-      one.top < title.bottom + one.size * 0.8 &&
-      one.bottom < height * 0.22 &&
-      one.marker === null &&
-      one.size < title.size &&
-      wordCount(one.text) <= 7 &&
-      canBeFront(one.text) &&
-      !endsSentence(one.text) &&
-      !endsWithColon(one.text),
-  );
-  return subtitle ? [title, subtitle] : [title];
-}
-
-function slideOf({ number, height, blocks }: LaidOutPage): Slide {
-  const all = blocks.filter(isParagraph);
-  const heading = headingOf(all, height);
-  const [title, subtitle] = heading.map((one) => bareHeading(one.text));
-  const rest = all.filter((one) => !heading.includes(one) && one.bottom > (heading[0]?.top ?? 0));
-  const size = prevailing(rest, (one) => one.size) ?? 0;
-  const isCredit = (one: Paragraph): boolean =>
-    LINK.test(one.text) || CAPTION.test(one.text) || PARTICULARS.test(one.text.split(':')[0]!);
-  const isFinePrint = (one: Paragraph): boolean =>
-    one.marker === null && one.face !== 'code' && (one.size < size * 0.72 || one.size < height / 45);
-  return {
-    page: number,
-    title: subtitle ? qualified(title, subtitle) : (title ?? ''),
-    paragraphs: rest.filter((one) => !isCredit(one) && !isFinePrint(one)),
-    others: blocks.filter((block) => block.type !== 'paragraph'),
-  };
-}
-
-/** A slide that builds up is printed once for each step. */
-function isStepTowards(slide: Slide, next: Slide | undefined): boolean {
-  if (slide.title !== next?.title) return false;
-  const later = fingerprint(next.paragraphs.map((one) => one.text).join(''));
-  const words = slide.paragraphs.flatMap((one) => one.text.split(' '));
-  const isKept = words.length === 0 || share(words, (word) => later.includes(fingerprint(word))) >= 0.85;
-  return isKept && !(slide.others.some((block) => block.type === 'table') && next.others.length === 0);
-}
-
-/** Scraps of a diagram are short, have no bullet, and neither follow the slide's text nor line up with it. */
-function withoutLabels(paragraphs: Paragraph[]): Paragraph[] {
-  const isListed = (one: Paragraph, index: number): boolean =>
-    [1, 2].every((step) => Math.abs((paragraphs[index + step]?.left ?? Infinity) - one.left) < 1);
-  const isText = (one: Paragraph, index: number): boolean =>
-    letterCount(one.text) > 0 && (one.marker !== null || wordCount(one.text) >= 5 || isListed(one, index));
-  const texts = paragraphs.filter(isText).slice(0, 50);
-  const kept: Paragraph[] = [];
-  for (const [index, one] of paragraphs.entries()) {
-    const above = kept.at(-1);
-    const follows = above !== undefined && one.top > above.top && touches(above, one, 0, one.size);
-    const linesUp = texts.some(
-      (text) => text.left > one.left - one.size / 2 && text.left < one.left + one.size * 2.5,
-    );
-    if (isText(one, index) || follows || (linesUp && wordCount(one.text) > 0)) kept.push(one);
-  }
-  return kept;
-}
 
 function groupsOf(paragraphs: Paragraph[]): Group[] {
   const groups: Group[] = [];
@@ -121,7 +40,7 @@ function groupsOf(paragraphs: Paragraph[]): Group[] {
 }
 
 const isSubheading = (text: string): boolean =>
-  isQuestion(text) || (wordCount(text) <= 6 && !endsSentence(text) && !CLAUSE_WORD.test(text));
+  isQuestion(text) || (wordCount(text) <= 7 && !endsSentence(text) && !CLAUSE_WORD.test(text));
 
 /** The group as a topic of its own, where it is a term with its definition or a subheading with its points. */
 function ownTopic(
@@ -156,9 +75,11 @@ function topicsOn(slide: Slide, title: string, readTable: ReturnType<typeof crea
   const main = topicOf(title, slide.page, '', 2);
   main.points = groups.flatMap((group, index) => (splits && candidates[index] ? [] : group.points));
   const rows = slide.others.flatMap((block) => {
-    const topics = block.type === 'table' && block.rows.length >= 3 ? readTable(block, context) : [];
-    if (topics.length === 0) main.pictures.push(block.region);
-    return topics;
+    const topics = block.type === 'table' ? readTable(block, context) : [];
+    // A few words that happen to line up are more often a diagram or a formula than a table.
+    if (block.type === 'table' && topics.length >= Math.max(3, block.rows.length * 0.6)) return topics;
+    main.pictures.push(block.region);
+    return [];
   });
   const words = sum(main.points, (point) => wordCount(point.text));
   const onlyAsks =
@@ -168,21 +89,16 @@ function topicsOn(slide: Slide, title: string, readTable: ReturnType<typeof crea
   return [...(title === '' || isThin || onlyAsks ? [] : [main]), ...own, ...rows];
 }
 
-/** Where slides share a title, the one point that all the rest hangs from tells them apart. */
+/** Where slides share a title, the one subheading above all the rest tells them apart. */
 function withOwnTitle(slide: Slide): Slide {
-  const [only, ...others] = groupsOf(withoutLabels(slide.paragraphs));
-  const label = only && others.length === 0 && only.head.face === 'prose' ? bareHeading(only.head.text) : '';
-  if (!canBeFront(label) || !isSubheading(label) || entryIn(only!.head)) return slide;
-  const paragraphs = slide.paragraphs.filter((one) => one !== only!.head);
-  return { ...slide, title: qualified(slide.title, label), paragraphs };
+  const [head, ...heads] = groupsOf(withoutLabels(slide.paragraphs)).map((group) => group.head);
+  const isLabel = (one: Paragraph): boolean =>
+    one.face === 'prose' && canBeFront(one.text) && isSubheading(one.text) && !entryIn(one);
+  const isAboveAll = heads.length === 0 || (head?.marker === null && !heads.some(isLabel));
+  if (!head || !isLabel(head) || !isAboveAll) return slide;
+  const paragraphs = slide.paragraphs.filter((one) => one !== head);
+  return { ...slide, title: qualified(slide.title, bareHeading(head.text)), paragraphs };
 }
-
-const isClasswork = ({ title, paragraphs }: Slide): boolean =>
-  CLASSWORK.test(title) || INSTRUCTION.test(paragraphs[0]?.text ?? '');
-
-const isCover = ({ page, paragraphs }: Slide): boolean =>
-  page === 1 &&
-  paragraphs.every((one) => one.marker === null && !(endsSentence(one.text) && wordCount(one.text) > 6));
 
 /** The topics of a presentation: each slide under its title, and the terms that slides define. */
 export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<Topic[]> {

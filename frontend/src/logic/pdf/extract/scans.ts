@@ -1,4 +1,4 @@
-import type { Span } from '../page';
+import { SCANNED, type Span } from '../page';
 import { median, sum } from '../statistics';
 import { letterCount } from '../text';
 import type { OcrLine, OcrWord } from './ports';
@@ -36,7 +36,7 @@ function spansOf({ words: read, baseline }: OcrLine, height: number, scale: numb
       right: right / scale,
       baseline: baseline / scale,
       size: height / scale,
-      font: 'scan',
+      font: SCANNED,
       face: 'prose',
       bold: false,
     };

@@ -1,0 +1,108 @@
+import { touches } from '../geometry';
+import type { LaidOutPage } from '../layout/blocks';
+import { isAllBold } from '../layout/paragraphs';
+import { type Block, type Illustration, type Paragraph, SCANNED, type Table } from '../page';
+import { prevailing, share } from '../statistics';
+import { endsSentence, endsWithColon, fingerprint, isQuestion, letterCount, wordCount } from '../text';
+import { canBeFront } from './terms';
+import { bareHeading, qualified } from './topic';
+import { CAPTION, CLASSWORK, INSTRUCTION, PARTICULARS } from './vocabulary';
+
+export type Slide = {
+  page: number;
+  title: string;
+  paragraphs: Paragraph[];
+  others: (Illustration | Table)[];
+};
+
+const LINK = /https?:\/\/|www\.|\S@\S+\.\w/;
+
+export const isParagraph = (block: Block): block is Paragraph => block.type === 'paragraph';
+
+/** The largest text at the top, and the subtitle close under it. */
+function headingOf(paragraphs: Paragraph[], height: number): Paragraph[] {
+  const isHighUp = (one: Paragraph): boolean =>
+    one.top < height * (one === paragraphs[0] && isAllBold(one) ? 0.33 : 0.25);
+  const usualSize = prevailing(paragraphs, (one) => one.size) ?? 0;
+  const isInTitleType = ({ face, size, marker }: Paragraph): boolean =>
+    (face === 'prose' && marker !== '•') || (face !== 'math' && size > usualSize * 1.3);
+  const title = paragraphs
+    .filter((one) => isHighUp(one) && isInTitleType(one) && canBeFront(one.text))
+    .reduce<Paragraph | null>((best, one) => (!best || one.size > best.size * 1.05 ? one : best), null);
+  if (!title || (endsSentence(title.text) && !isQuestion(title.text) && title.top > height * 0.15)) return [];
+  const subtitle = paragraphs.find(
+    (one) =>
+      one.top > title.top &&
+      one.top < title.bottom + one.size * 0.8 &&
+      one.bottom < height * 0.22 &&
+      one.marker === null &&
+      one.size < title.size &&
+      wordCount(one.text) <= 7 &&
+      canBeFront(one.text) &&
+      !endsSentence(one.text) &&
+      !endsWithColon(one.text),
+  );
+  return subtitle ? [title, subtitle] : [title];
+}
+
+export function slideOf({ number, height, blocks }: LaidOutPage): Slide {
+  const all = blocks.filter(isParagraph);
+  const heading = headingOf(all, height);
+  const [title, subtitle] = heading.map((one) => bareHeading(one.text));
+  const rest = all.filter((one) => !heading.includes(one) && one.bottom > (heading[0]?.top ?? 0));
+  const size = prevailing(rest, (one) => one.size) ?? 0;
+  const isCredit = (one: Paragraph): boolean =>
+    LINK.test(one.text) ||
+    /^\[\p{Lu}[^\]]+\]$/u.test(one.text) ||
+    CAPTION.test(one.text) ||
+    PARTICULARS.test(one.text.split(':')[0]!);
+  const isFinePrint = (one: Paragraph): boolean =>
+    one.marker === null && one.face !== 'code' && (one.size < size * 0.72 || one.size < height / 45);
+  return {
+    page: number,
+    title: subtitle ? qualified(title, subtitle) : (title ?? ''),
+    paragraphs: rest.filter((one) => !isCredit(one) && !isFinePrint(one)),
+    // On a slide that is one picture, what OCR takes for a table is the labels of a chart.
+    others: all.some((one) => one.font === SCANNED && one !== heading[0])
+      ? []
+      : blocks.filter((block) => block.type !== 'paragraph'),
+  };
+}
+
+/** A slide that builds up is printed once for each step. */
+export function isStepTowards(slide: Slide, next: Slide | undefined): boolean {
+  if (slide.title !== next?.title) return false;
+  const later = fingerprint(next.paragraphs.map((one) => one.text).join(''));
+  const words = slide.paragraphs.flatMap((one) => one.text.split(' '));
+  const isKept = words.length === 0 || share(words, (word) => later.includes(fingerprint(word))) >= 0.85;
+  return isKept && !(slide.others.some((block) => block.type === 'table') && next.others.length === 0);
+}
+
+/** Scraps of a diagram are short, have no bullet, and neither follow the slide's text nor line up with it. */
+export function withoutLabels(paragraphs: Paragraph[]): Paragraph[] {
+  const isListed = (one: Paragraph, index: number): boolean =>
+    [1, 2].every((step) => Math.abs((paragraphs[index + step]?.left ?? Infinity) - one.left) < 1);
+  const isText = (one: Paragraph, index: number): boolean =>
+    letterCount(one.text) > 0 && (one.marker !== null || wordCount(one.text) >= 5 || isListed(one, index));
+  const texts = paragraphs.filter(isText).slice(0, 50);
+  const kept: Paragraph[] = [];
+  for (const [index, one] of paragraphs.entries()) {
+    const above = kept.at(-1);
+    const follows =
+      above !== undefined &&
+      one.top > above.top &&
+      touches(above, one, one.font === above.font ? one.size * 4 : 0, one.size);
+    const linesUp = texts.some(
+      (text) => text.left > one.left - one.size / 2 && text.left < one.left + one.size * 2.5,
+    );
+    if (isText(one, index) || follows || (linesUp && wordCount(one.text) > 0)) kept.push(one);
+  }
+  return kept;
+}
+
+export const isClasswork = ({ title, paragraphs }: Slide): boolean =>
+  CLASSWORK.test(title) || INSTRUCTION.test(paragraphs[0]?.text ?? '');
+
+export const isCover = ({ page, paragraphs }: Slide): boolean =>
+  page === 1 &&
+  paragraphs.every((one) => one.marker === null && !(endsSentence(one.text) && wordCount(one.text) > 6));
