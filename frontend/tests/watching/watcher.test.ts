@@ -154,6 +154,15 @@ describe('which app is on top', () => {
     expect(news()).toEqual([]);
   });
 
+  test('where no window is ever focused, an app that is alone is on top, and one of two is not', () => {
+    const { phone, news } = start();
+    const unfocused = (packageId) => appWindow(packageId, { focused: false });
+    phone.show({ ...ON_REELS, windows: [unfocused(REELS), unfocused(NEWS)] });
+    expect(news()).toEqual([app(null)]);
+    phone.show({ windows: [unfocused(REELS)] });
+    expect(news()).toEqual([app(REELS), kind('video')]);
+  });
+
   test('picture-in-picture is not on top even when focused', () => {
     const { phone, news } = start(ON_REELS);
     phone.show({ windows: [appWindow(REELS, { pictureInPicture: true })] });

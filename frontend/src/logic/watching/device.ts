@@ -32,11 +32,11 @@ export type Snapshot = {
   serviceConnected: boolean;
   displayOn: boolean;
   locked: boolean;
-  ringing?: boolean;
+  ringing: boolean;
   /** Ringing too. */
   inCall: boolean;
   /** The packages that a call in progress may belong to. */
-  callApps?: string[];
+  callApps: string[];
   silenced: boolean;
   screen: Screen;
   /** System windows are listed only when focused, which leaves ours out. Empty while nothing is watched. */
@@ -45,8 +45,8 @@ export type Snapshot = {
    * The app is under cover while the stage shows or a finger is on one of our windows, and for a moment after.
    * These packages have announced a window in that time. Null with no cover.
    */
-  announcedUnderCover?: string[] | null;
-  /** Null outside a watched feed, and under cover. */
+  announcedUnderCover: string[] | null;
+  /** Null outside a watched feed, under cover, and when the app is too slow to answer. */
   probe: Probe | null;
 };
 
@@ -72,7 +72,7 @@ export type WatchOrders = {
   consented: boolean;
   /** Each watched package, with the view ids to probe in it. */
   viewIdsByPackage: Record<string, string[]>;
-  /** The packages whose probe also looks for editable fields, which costs a walk of the window. */
+  /** The packages whose probe also walks the window for editable fields, once it has found one of their views. */
   editableFieldsIn: string[];
   ticking: boolean;
 };

@@ -21,10 +21,14 @@ export function readScene(snapshot: Snapshot, consented: boolean, before: Scene 
   // Android leaves a covered window out unless it has the focus, which it can lose for a moment.
   const isUnderStage =
     accessibility && !!snapshot.announcedUnderCover?.every((packageId) => packageId === before?.app);
+  // Some phones are reported to mark no window as focused.
+  const isAloneUnfocused = appWindows.length === 1 && !windows.some((each) => each.focused);
 
   // With no app focused, the last one is still on top if it shows, or if the shade or our stage hides it.
   const appWindow =
-    appWindows.find((each) => each.focused) ?? appWindows.find((each) => each.packageId === before?.app);
+    appWindows.find((each) => each.focused) ??
+    appWindows.find((each) => each.packageId === before?.app) ??
+    (isAloneUnfocused ? appWindows[0] : undefined);
   const hiddenApp = isShadeOpen || isUnderStage ? (before?.app ?? null) : null;
   const app = appWindow ? appWindow.packageId : hiddenApp;
 
@@ -34,7 +38,7 @@ export function readScene(snapshot: Snapshot, consented: boolean, before: Scene 
   const isProbed = feed && appWindow && probe?.packageId === app && !isShadeOpen;
 
   // In a feed, the probe tells the call's screen from the videos.
-  const isCallInFront = snapshot.ringing || (app !== null && !feed && snapshot.callApps?.includes(app));
+  const isCallInFront = snapshot.ringing || (app !== null && !feed && snapshot.callApps.includes(app));
 
   return {
     app,
