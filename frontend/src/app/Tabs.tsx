@@ -29,6 +29,8 @@ export default function Tabs(): ReactElement {
         tabBarAccessibilityLabel: route.name,
         tabBarInactiveTintColor: colors.mutedOnGround,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
+        // A quarter of the width cannot hold a larger label; the icon carries it.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
         tabBarIcon: ({ color }) => <Icon name={ICONS[route.name]} color={color} />,
       })}

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   primary: { backgroundColor: colors.amber },
   quiet: { backgroundColor: colors.ground, borderWidth: 1, borderColor: colors.mutedOnGround },
   danger: { backgroundColor: colors.danger },
-  disabled: { backgroundColor: colors.panel },
+  disabled: { backgroundColor: colors.panel, borderWidth: 1, borderColor: colors.line },
   pressed: { opacity: 0.7 },
   title: { flexShrink: 1, fontSize: 17, fontWeight: 'bold', textAlign: 'center' },
 });

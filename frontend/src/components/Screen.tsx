@@ -50,7 +50,7 @@ export default function Screen({
             {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
             <Text
               role="heading"
-              numberOfLines={2}
+
               style={[styles.title, { fontSize: sized(width, 0.07, 28) }]}
             >
               {title}

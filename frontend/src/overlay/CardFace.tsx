@@ -17,6 +17,9 @@ type Props = { rig: Rig; card: Card; side: 'front' | 'back'; spokenActions: Spok
 
 const SHORT_FRONT = 80;
 
+/** Long text and lists read better from the margin than centred. */
+const isPassage = (text: string): boolean => text.length > (text.includes('\n') ? 60 : 160);
+
 export default function CardFace({ rig, card, side, spokenActions }: Props): ReactElement {
   const [height, setHeight] = useState(0);
   const { lesson, example } = card;
@@ -37,7 +40,7 @@ export default function CardFace({ rig, card, side, spokenActions }: Props): Rea
         {card.aiGenerated && <AiBadge />}
         {lesson && <Cow size={36} face={isFront ? 'waiting' : 'happy'} />}
       </View>
-      <FittedText rig={rig} length={text.length}>
+      <FittedText rig={rig} text={text}>
         {(fontSize) => (
           <>
             <View
@@ -61,7 +64,7 @@ export default function CardFace({ rig, card, side, spokenActions }: Props): Rea
                 <LanguageText
                   testID={side}
                   lang={isFront ? lesson?.lang : lesson?.nativeLang}
-                  style={[styles.text, { fontSize }, text.length > 160 && styles.passage]}
+                  style={[styles.text, { fontSize }, isPassage(text) && styles.passage]}
                 >
                   {text}
                 </LanguageText>

@@ -36,7 +36,7 @@ function CardPage({ rig, card, n, total, rating, screen, isAhead }: Props): Reac
   }
   const close = (): void => overlay.send({ type: 'closed' });
 
-  const onward = n === total ? 'Swipe up to finish' : 'Swipe up for the next card';
+  const onward = n === total ? 'Swipe up to finish' : 'Swipe up for next';
   const spokenActions = [
     { name: 'activate', label: 'Flip the card', run: flip },
     ...(hasSeenBack

@@ -7,25 +7,32 @@ import type { Rig } from './rig';
 import { SWIPE_STARTS_AT } from './SwipeArea';
 import { useGloss } from './useGloss';
 
-type Props = { rig: Rig; length: number; children: (fontSize: number) => ReactNode };
+type Props = { rig: Rig; text: string; children: (fontSize: number) => ReactNode };
 
-/** Each size, with the longest text that starts at it. */
+/** Each size, with the longest text that starts at it and the longest word that it keeps on one line. */
 const SIZES = [
-  { fontSize: 36, upTo: 14 },
-  { fontSize: 28, upTo: 70 },
-  { fontSize: 22, upTo: 200 },
-  { fontSize: 17, upTo: Infinity },
+  { fontSize: 36, upTo: 14, word: 12 },
+  { fontSize: 28, upTo: 70, word: 16 },
+  { fontSize: 22, upTo: 200, word: 21 },
+  { fontSize: 17, upTo: Infinity, word: Infinity },
 ];
 const SCROLL_STARTS_AT = SWIPE_STARTS_AT / 2;
 const NEVER = 100_000;
 const COAST_SECONDS = 0.2;
+/** Chinese and Japanese may break anywhere, so they have no long words. */
+const WORD_BREAK = /[\s\-\u3000-\u9fff]/;
+
+const firstSizeFor = (text: string): number =>
+  SIZES.findIndex(
+    ({ upTo, word }) => text.length <= upTo && text.split(WORD_BREAK).every(({ length }) => length <= word),
+  );
 
 /**
  * Shrinks its content to fit, and scrolls what still overflows. A drag scrolls only while there is more
  * text that way, and is otherwise left to the swipe; a ScrollView would take every drag.
  */
-export default function FittedText({ rig, length, children }: Props): ReactElement {
-  const [size, setSize] = useState(() => SIZES.findIndex(({ upTo }) => length <= upTo));
+export default function FittedText({ rig, text, children }: Props): ReactElement {
+  const [size, setSize] = useState(() => firstSizeFor(text));
   const [windowHeight, setWindowHeight] = useState(0);
   const [content, setContent] = useState({ height: 0, size });
   const [scrolled, setScrolled] = useState(0);

@@ -4,6 +4,7 @@ import { pictureStore } from '../../data/pictures';
 import App from '../app/App';
 import { PicturesContext } from '../components/Picture';
 import { useObservable } from '../components/useObservable';
+import { keepTapsAfterSwipes } from '../practice/phone/keepTapsAfterSwipes';
 import { createPracticeDevice } from '../practice/phone/practiceDevice';
 import PracticePhone from '../practice/phone/PracticePhone';
 import { boot } from './boot';
@@ -22,4 +23,5 @@ function Root(): ReactElement {
   );
 }
 
+keepTapsAfterSwipes();
 registerRootComponent(Root);

@@ -32,19 +32,19 @@ test('when no next card can be read, a swipe leads back to the app', async () =>
   expect(problemOf(app)).toMatch(/damaged/);
 });
 
-test('with a slow database a swipe springs back, skips no card, and close still works', async () => {
+test('with a stalled database the spare card comes, then a swipe springs back, skips no card, and close still works', async () => {
   const app = await startWholePhone();
   let resume;
   void app.storage.database.transaction(() => new Promise((resolve) => (resume = resolve)));
   await app.swipe(4);
-  expect([app.front(), app.motion.at]).toEqual(['A1', 1]);
+  expect([app.front(), app.motion.at]).toEqual(['A2', 2]);
   app.overlay.send({ type: 'rated', rating: 'knew' });
   app.overlay.send({ type: 'closed' });
   expect(app.phone.state.layout.stage.shown).toBe(false);
   await settle(resume());
   app.drag(-400, 0, 'cow');
-  expect(app.front()).toBe('A2');
-  expect(await app.reviews()).toMatchObject([{ front: 'A1', shown_count: 1 }]);
+  expect(app.front()).toBe('A3');
+  expect(await app.reviews()).toMatchObject(['A1', 'A2'].map((front) => ({ front, shown_count: 1 })));
 });
 
 test('a deck deleted in a break takes its card away and leaves no review behind', async () => {

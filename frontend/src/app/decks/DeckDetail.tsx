@@ -39,6 +39,7 @@ export default function DeckDetail({ navigation, route }: RouteProps<'DeckDetail
 
   const header = (
     <>
+      <Words kind="heading">{deck.name}</Words>
       <View style={styles.summary}>
         <Words style={styles.count}>{counted(deck.cardCount, 'card')}</Words>
         <IconButton
@@ -74,7 +75,7 @@ export default function DeckDetail({ navigation, route }: RouteProps<'DeckDetail
   );
   return (
     <Screen
-      title={deck.name}
+      title="Deck"
       onBack={navigation.goBack}
       scrolls={false}
       footer={

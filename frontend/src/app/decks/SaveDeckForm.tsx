@@ -26,7 +26,7 @@ export default function SaveDeckForm({ draft, disabled }: Props): ReactElement {
 
   return (
     <>
-      <Field label="Deck name" value={name} onChangeText={setTypedName} />
+      {!saving.busy && <Field label="Deck name" value={name} onChangeText={setTypedName} />}
       <JobProgress job={saving} label="Saving…" />
       {!saving.busy && (
         <Button

@@ -10,6 +10,7 @@ import {
   isCowVisible,
   isRunning,
   sessionCardCount,
+  upcomingCard,
   withoutUpcoming,
   type BreakState,
   type Moment,
@@ -24,7 +25,7 @@ export type BreakEvent =
   | OverlayEvent
   | { type: 'settingsChanged'; settings: Settings }
   | { type: 'libraryChanged'; decks: Deck[] }
-  | { type: 'picked'; picked: PickedCard | null; askedAt: Moment }
+  | { type: 'picked'; cards: PickedCard[]; askedAt: Moment }
   | { type: 'counterReset' };
 
 export type Effect =
@@ -56,7 +57,8 @@ export function step(before: BreakState, event: BreakEvent, at: Moment): Step {
     state = { ...state, phase: { ...phase, due: { ...phase.due, mooed: true } } };
     if (state.settings.mode !== 'silent') effects.push({ type: 'moo' });
   }
-  const wantsPick = !upcoming || (ageOf(upcoming.askedAt, at) >= REFRESH_UPCOMING_MS && !state.fingerDown);
+  const needsRefresh = upcoming && (upcoming.isShort || ageOf(upcoming.askedAt, at) >= REFRESH_UPCOMING_MS);
+  const wantsPick = !upcoming || (needsRefresh && !state.fingerDown);
   if (wantsPick && !state.pickAskedAt && sessionCardCount(state) > 0) {
     state = { ...state, pickAskedAt: at };
     const round = isRunning(phase) ? currentRound(phase.sitting) : [];
@@ -121,8 +123,11 @@ function takeNews(state: BreakState, event: BreakEvent): BreakState | null {
     case 'picked': {
       if (event.askedAt !== state.pickAskedAt) return state;
       // A refresh never swaps the card under a finger.
-      const isHeld = state.fingerDown && state.upcoming;
-      const upcoming = isHeld ? state.upcoming : { picked: event.picked, askedAt: event.askedAt };
+      const held = state.fingerDown ? upcomingCard(state) : null;
+      const isHeld = held && held.card.id !== event.cards[0]?.card.id;
+      const upcoming = isHeld
+        ? state.upcoming
+        : { cards: event.cards, askedAt: event.askedAt, isShort: false };
       return { ...state, upcoming, pickAskedAt: null };
     }
     default:

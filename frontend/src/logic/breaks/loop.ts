@@ -1,7 +1,7 @@
 import { createObservable, type Observable } from '../common/observable';
 import type { ReportProblem } from '../common/problems';
 import type { Deck } from '../library/model';
-import { pickCard, type StudyStore } from '../scheduling/pick';
+import { pickTwo, type StudyStore } from '../scheduling/pick';
 import type { Settings } from '../settings/settings';
 import { step, type BreakEvent, type Effect } from './engine';
 import { PermissionRevoked, type Clock, type ForegroundWatcher, type OverlayHost } from './ports';
@@ -84,12 +84,12 @@ export function startBreakLoop(parts: LoopParts): BreakLoop {
         .catch((error) => reportProblem('The break’s reviews could not be written to storage.', error));
     }
     if (effect.type === 'pick') {
-      void pickCard(study, effect.decks, effect.round, effect.askedAt.now)
+      void pickTwo(study, effect.decks, effect.round, effect.askedAt.now)
         .catch((error) => {
           reportProblem('The next card could not be loaded.', error);
-          return null;
+          return [];
         })
-        .then((picked) => dispatch({ type: 'picked', picked, askedAt: effect.askedAt }));
+        .then((cards) => dispatch({ type: 'picked', cards, askedAt: effect.askedAt }));
     }
   }
 

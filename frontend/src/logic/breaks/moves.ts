@@ -13,7 +13,9 @@ import {
   cardsHeld,
   isArmed,
   isRunning,
+  upcomingCard,
   withoutUpcoming,
+  withUpcomingTaken,
   type BreakState,
   type DueBreak,
   type Moment,
@@ -48,7 +50,7 @@ export const sittingTotal = (state: BreakState, waiting: Waiting): number =>
   Math.max(cardsHeld(state), waiting.done + 1);
 
 export function start(state: BreakState, waiting: Waiting, at: Moment): BreakState {
-  const picked = state.upcoming?.picked;
+  const picked = upcomingCard(state);
   if (!picked || !isArmed(state.settings, waiting)) return state;
   const phase: Running = {
     status: 'inBreak',
@@ -56,13 +58,13 @@ export function start(state: BreakState, waiting: Waiting, at: Moment): BreakSta
     sitting: startSitting(waiting.done, picked),
     total: sittingTotal(state, waiting),
   };
-  return withoutUpcoming({ ...state, phase });
+  return withUpcomingTaken({ ...state, phase });
 }
 
 /** A card is also the last when loading the next one failed, so that a swipe still leads out. */
 export function isLastCard(state: BreakState, { sitting, total }: Running): boolean {
   if (total !== null && currentNumber(sitting) >= total) return true;
-  return sitting.ahead.length === 0 && state.upcoming?.picked === null;
+  return sitting.ahead.length === 0 && state.upcoming?.cards.length === 0;
 }
 
 export function rate(state: BreakState, running: Running, rating: Rating | null, at: Moment): Move {
@@ -75,7 +77,7 @@ export function rate(state: BreakState, running: Running, rating: Rating | null,
 }
 
 export function swipeUp(state: BreakState, running: Running, at: Moment): Move {
-  const picked = state.upcoming?.picked ?? null;
+  const picked = upcomingCard(state);
   const move = running.sitting.current.rating ? { state } : rate(state, running, null, at);
   const { phase } = move.state;
   if (!isRunning(phase) || isLastCard(state, running)) return { ...move, state: finish(move.state) };
@@ -83,7 +85,7 @@ export function swipeUp(state: BreakState, running: Running, at: Moment): Move {
   // The next card is still loading: the swipe springs back and counts for nothing.
   if (!next) return { state };
   const moved = { ...move.state, phase: { ...phase, sitting: movedOn(phase.sitting, next) } };
-  return { ...move, state: phase.sitting.ahead.length > 0 ? moved : withoutUpcoming(moved) };
+  return { ...move, state: phase.sitting.ahead.length > 0 ? moved : withUpcomingTaken(moved) };
 }
 
 export function swipeDown(state: BreakState, running: Running, at: Moment): BreakState {

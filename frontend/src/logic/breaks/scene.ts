@@ -6,6 +6,7 @@ import {
   isCowVisible,
   isRunning,
   sessionCardCount,
+  upcomingCard,
   watchedAppOnTop,
   type BreakState,
   type Running,
@@ -29,7 +30,7 @@ function slideOf({ card, rating }: Pick<Showing, 'card' | 'rating'>, n: number, 
 
 function waitingScene(state: BreakState, waiting: Waiting): Scene {
   if (sessionCardCount(state) === 0) return { ...EMPTY_SCENE, cow: { mood: 'addDeck', catcher: null } };
-  const card = state.upcoming?.picked?.card;
+  const card = upcomingCard(state)?.card;
   const armed = isArmed(state.settings, waiting);
   const catcher = watchedAppOnTop(state)?.kind === 'videoFeed' ? 'feed' : 'strip';
   return {
@@ -43,7 +44,7 @@ function sittingScene(state: BreakState, running: Running): Scene {
   const { sitting, total } = running;
   const n = currentNumber(sitting);
   const back = movedBack(sitting);
-  const next = nextShowing(sitting, state.upcoming?.picked ?? null);
+  const next = nextShowing(sitting, upcomingCard(state));
   return {
     cow: { mood: running.status === 'extended' ? 'extended' : 'studying', catcher: null },
     current: slideOf(sitting.current, n, total),

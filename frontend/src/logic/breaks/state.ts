@@ -28,8 +28,8 @@ export type Running =
 
 export type Phase = { status: 'counting' } | Waiting | Running;
 
-/** The card loaded ahead of the finger. `picked` is null when none could be had. */
-export type Upcoming = { picked: PickedCard | null; askedAt: Moment };
+/** The cards loaded ahead of the finger; none if loading failed. `isShort` once one has been taken. */
+export type Upcoming = { cards: PickedCard[]; askedAt: Moment; isShort: boolean };
 
 export type BreakState = {
   settings: Settings;
@@ -82,3 +82,11 @@ export const isArmed = (settings: Settings, waiting: Waiting): boolean =>
 
 export const withoutUpcoming = (state: BreakState): BreakState =>
   state.upcoming || state.pickAskedAt ? { ...state, upcoming: null, pickAskedAt: null } : state;
+
+export const upcomingCard = (state: BreakState): PickedCard | null => state.upcoming?.cards[0] ?? null;
+
+export function withUpcomingTaken(state: BreakState): BreakState {
+  const cards = state.upcoming?.cards.slice(1) ?? [];
+  const upcoming = state.upcoming && cards.length > 0 ? { ...state.upcoming, cards, isShort: true } : null;
+  return { ...state, upcoming, pickAskedAt: null };
+}

@@ -51,3 +51,16 @@ export async function pickCard(
   const repeated = justShown && ((await firstBut([justShown])) ?? (await firstBut([])));
   return repeated ? { ...repeated, opensRound: true } : null;
 }
+
+/** The next card and a spare, so that a quick swipe finds a card even while storage is slow. */
+export async function pickTwo(
+  store: StudyStore,
+  decks: SessionDeck[],
+  round: Card[],
+  now: number,
+): Promise<PickedCard[]> {
+  const next = await pickCard(store, decks, round, now);
+  if (!next) return [];
+  const spare = await pickCard(store, decks, [...(next.opensRound ? [] : round), next.card], now);
+  return spare ? [next, spare] : [next];
+}
