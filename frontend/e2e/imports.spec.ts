@@ -6,14 +6,6 @@ import { expect, test } from './support/test';
 
 const SHAPES = readFileSync(join(__dirname, '../tests/importing/fixtures/shapes.apkg'));
 
-async function chooseFile(phone: Phone, name: string, content: string | Buffer) {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.press(/^Choose (a|another) file$/);
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-}
-
 async function openImport(phone: Phone, kind: 'Import file' | 'Paste text') {
   await phone.setUp();
   await phone.tab('Decks');
@@ -43,7 +35,7 @@ test('check 9: a CSV of 10 rows, 2 without backs, gives a deck of 8 and "2 rows 
     'lila,purple',
     'schwarz,black',
   ];
-  await chooseFile(phone, 'colours.csv', rows.join('\r\n'));
+  await phone.chooseFile('colours.csv', rows.join('\r\n'));
   await expect(phone.text('2 rows skipped')).toBeVisible();
   await expect(previews(phone)).toHaveCount(5);
   await phone.saveDeck('Colours');
@@ -57,7 +49,7 @@ test('check 9: a CSV of 10 rows, 2 without backs, gives a deck of 8 and "2 rows 
 
 test('a current Anki deck shows each picture on its own side in a break', async ({ phone }) => {
   await openImport(phone, 'Import file');
-  await chooseFile(phone, 'export.apkg', SHAPES);
+  await phone.chooseFile('export.apkg', SHAPES);
   await expect(phone.text(/progress in Anki is not imported/)).toBeVisible();
   await expect(phone.page.getByRole('textbox', { name: 'Deck name' })).toHaveValue('Shapes');
   await phone.saveDeck('Shapes');
@@ -79,7 +71,7 @@ test('a current Anki deck shows each picture on its own side in a break', async 
 
 test('columns can be mapped again', async ({ phone }) => {
   await openImport(phone, 'Import file');
-  await chooseFile(phone, 'words.tsv', 'Mot\tSens\tOù\nchat\tcat\tLe chat dort.');
+  await phone.chooseFile('words.tsv', 'Mot\tSens\tOù\nchat\tcat\tLe chat dort.');
   await expect(previews(phone)).toHaveCount(2);
   await phone.press('Change columns');
   await phone.page.getByRole('checkbox', { name: 'The first row names the columns' }).click();
@@ -93,12 +85,12 @@ test('columns can be mapped again', async ({ phone }) => {
 
 test('a bad file names its fault, and a cancelled one leaves no deck', async ({ phone }) => {
   await openImport(phone, 'Import file');
-  await chooseFile(phone, 'half.apkg', SHAPES.subarray(0, 20_000));
+  await phone.chooseFile('half.apkg', SHAPES.subarray(0, 20_000));
   await expect(phone.page.getByRole('alert')).toContainText('damaged');
-  await chooseFile(phone, 'huge.apkg', Buffer.alloc(21 * 2 ** 20));
+  await phone.chooseFile('huge.apkg', Buffer.alloc(21 * 2 ** 20));
   await expect(phone.page.getByRole('alert')).toContainText('without media');
 
-  await chooseFile(phone, 'long.csv', 'one,two\n'.repeat(300_000));
+  await phone.chooseFile('long.csv', 'one,two\n'.repeat(300_000));
   await phone.press('Save 300,000 cards');
   await phone.press('Cancel');
   await expect(phone.button('Save 300,000 cards')).toBeEnabled();

@@ -78,6 +78,14 @@ export class Phone {
     await this.saveDeck(name);
   }
 
+  async chooseFile(name: string, content: string | Buffer): Promise<void> {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.press(/^Choose (a|another) (file|PDF)$/);
+    await (
+      await chooser
+    ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  }
+
   async saveDeck(name: string): Promise<void> {
     await this.page.getByRole('textbox', { name: 'Deck name' }).fill(name);
     await this.press(/^Save [\d,]+ cards?$/);
@@ -93,6 +101,10 @@ export class Phone {
   /** Opens a feed, waits for the cow and swipes the first card up. */
   async startBreak(): Promise<void> {
     await this.meetCow();
+    await this.swipeFirstCard();
+  }
+
+  async swipeFirstCard(): Promise<void> {
     await this.page.getByTestId('catcher-window').waitFor();
     await this.swipe();
     await this.currentPage.waitFor();
@@ -116,6 +128,13 @@ export class Phone {
   async swipe(direction: 'up' | 'down' = 'up'): Promise<void> {
     const [low, high] = [await this.point(0.6, 0.72), await this.point(0.6, 0.28)];
     await (direction === 'up' ? this.drag(low, high) : this.drag(high, low));
+  }
+
+  /** From the hint under the card, where a drag never scrolls text. */
+  async swipeBesideCard(): Promise<void> {
+    const hint = await this.currentPage.getByText(/^Swipe up/).boundingBox();
+    if (!hint) throw new Error('No card is showing');
+    await this.drag({ x: hint.x + 20, y: hint.y + 5 }, { x: hint.x + 20, y: hint.y / 3 });
   }
 
   async flip(): Promise<void> {

@@ -1,0 +1,140 @@
+import { expect, test } from './support/test';
+import { WORDS } from './support/words';
+
+test('a revoked permission raises the red banner, which leads to Permissions', async ({ phone, page }) => {
+  await phone.setUp();
+  await expect(phone.text('Breaks are off')).toHaveCount(0);
+  await phone.open('Phone settings');
+  await phone.toggle('Display over other apps', false);
+  await phone.press('Back to Swipe Study');
+  await expect(page.getByRole('alert')).toContainText('display over other apps');
+  await phone.press('Open Permissions');
+  await expect(page.getByRole('status', { name: 'Display over other apps: Off' })).toBeVisible();
+  await expect(page.getByRole('status', { name: 'Accessibility service: On' })).toBeVisible();
+});
+
+test('paused breaks count no time', async ({ phone }) => {
+  await phone.setUp();
+  await phone.toggle('Pause breaks');
+  await phone.open('Reels');
+  await phone.press('Skip to cow');
+  await phone.tab('Home');
+  await expect(phone.text('0:00 of 10:00')).toBeVisible();
+});
+
+test('Android 8 has no swipe mode, and its tutorial teaches press and swipe', async ({ phone, page }) => {
+  await phone.setUp();
+  await phone.open('Phone settings');
+  await Promise.all([page.waitForEvent('load'), page.getByRole('radio', { name: 'Android 8' }).click()]);
+  await phone.tab('Settings');
+  await expect(page.getByRole('radio', { name: 'Silent' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Swipe-to-study' })).toHaveCount(0);
+  await phone.press('Replay the tutorial');
+  await phone.swipe();
+  await expect(phone.text('Press the cow, then swipe up')).toBeVisible();
+  await phone.press('Skip');
+  await expect(phone.button('Reset progress')).toBeVisible();
+});
+
+test('apps can be searched', async ({ phone, page }) => {
+  await phone.setUp();
+  await phone.tab('Apps');
+  await page.getByRole('textbox', { name: 'Search apps' }).fill('TIK');
+  await expect(phone.text('video screen only')).toHaveCount(1);
+  await expect(page.getByRole('switch', { name: 'TikTok' })).toBeVisible();
+});
+
+test('a second tab says that the app is open elsewhere, and takes over when the first closes', async ({
+  phone,
+  page,
+  context,
+}) => {
+  await phone.setUp();
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByRole('alert')).toContainText('open in another tab');
+  await page.close();
+  await second.getByRole('button', { name: 'Try again' }).click();
+  await expect(second.getByText('Next break in 10:00')).toBeVisible();
+});
+
+test.describe('with a deck', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.setUp();
+    await phone.paste(WORDS);
+  });
+
+  test('cards are edited, added and deleted, and an empty side is refused', async ({ phone, page }) => {
+    const field = (name) => page.getByRole('textbox', { name, exact: true });
+    await phone.press(/^Words/);
+    await phone.press(/^el agua/);
+    await field('Back').fill('  ');
+    await phone.press('Save');
+    await expect(page.getByRole('alert')).toContainText('The back is empty');
+    await field('Back').fill('<b>water</b>');
+    await phone.press('Back');
+    await phone.press('Keep editing');
+    await phone.press('Save');
+    await expect(phone.button('el agua <b>water</b>')).toBeVisible();
+
+    await phone.press('Add a card');
+    await field('Front').fill('la vaca');
+    await field('Back').fill('cow');
+    await phone.press('Save');
+    await expect(phone.text(/^31 cards$/)).toBeVisible();
+    await field('Search cards').fill('VACA');
+    await phone.press('la vaca cow');
+    await phone.press('Delete the card');
+    await phone.press('Delete');
+    await expect(phone.text('No card matches')).toBeVisible();
+  });
+
+  test('a write that fails shows why, and keeps what was typed', async ({ phone, page }) => {
+    await phone.press(/^Words/);
+    await phone.press('Add a card');
+    await page.getByRole('textbox', { name: 'Front' }).fill('la vaca');
+    await page.getByRole('textbox', { name: 'Back' }).fill('cow');
+    await page.evaluate(`window.post = Worker.prototype.postMessage;
+      Worker.prototype.postMessage = () => { throw new Error('database or disk is full'); }; 0`);
+    await phone.press('Save');
+    await expect(page.getByRole('alert')).toContainText('storage is full');
+    await page.evaluate('Worker.prototype.postMessage = window.post; 0');
+    await phone.press('Save');
+    await expect(phone.text(/^31 cards$/)).toBeVisible();
+  });
+
+  test('a deck swiped sideways is deleted only after confirmation', async ({ phone }) => {
+    const swipeRow = async () => {
+      const { y } = await phone.button(/^Words/).boundingBox();
+      await phone.drag({ x: 250, y: y + 25 }, { x: 60, y: y + 25 });
+    };
+    await swipeRow();
+    await phone.press('Cancel');
+    await phone.settle();
+    await swipeRow();
+    await phone.press('Delete');
+    await expect(phone.text('No decks yet')).toBeVisible();
+  });
+
+  test('reset keeps the decks, and deleting all data is a fresh install', async ({ phone, page }) => {
+    await phone.startBreak();
+    await phone.swipe();
+    await phone.tab('Settings');
+    await phone.press('Reset progress');
+    await phone.press('Reset');
+    await phone.tab('Home');
+    await expect(phone.text('30 new')).toBeVisible();
+    await expect(phone.text('Next break in 10:00')).toBeVisible();
+
+    await phone.tab('Settings');
+    await phone.press('Delete all data');
+    await phone.press('Delete everything');
+    await expect(phone.text('Step 1 of 4')).toBeVisible();
+    await page.reload();
+    await phone.press('Skip');
+    await expect(page.getByRole('checkbox', { name: 'I agree' })).not.toBeChecked();
+    await phone.press('No thanks');
+    await phone.tab('Decks');
+    await expect(phone.text('No decks yet')).toBeVisible();
+  });
+});
