@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import * as make from '../tests/pdf/fixtures';
 import type { Phone } from './support/phone';
 import { expect, test } from './support/test';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readSigns } from '../../src/logic/pdf/extract/signs';
 import { likelyLanguage } from '../../src/logic/pdf/language';
 import { passagesOf } from '../../src/logic/pdf/passages';
@@ -107,6 +107,7 @@ describe('glyphs', () => {
     ['\uF0E0', 'Wingdings', 'dingbat', '→'],
     ['r', 'Dingbats', 'dingbat', '•'],
     ['𝑓𝑓', 'CambriaMath', 'math', '𝑓'],
+    ['𝑅𝑅𝑅𝑅', 'CambriaMath', 'math', LOST_SIGN],
     ['X', 'CMEX10', 'math', LOST_SIGN],
   ] as const)('%s in %s is read as the sign that it shows', (drawn, font, face, sign) => {
     expect(readSigns(drawn, font, face)).toBe(sign);
@@ -180,6 +181,15 @@ describe('terms, questions and tables', () => {
     expect(await sidesOf(sheet(column(lines, 50, 175)))).toEqual([
       ['Name the largest ocean.', 'The Pacific'],
     ]);
+  });
+
+  test('a worksheet is read past its "Name:" and under "Questions"', async () => {
+    const page = under(
+      'Questions',
+      span('Name:', 50, 175, BOLD),
+      ...column(['Which ocean is largest?', 'The Pacific'], 50, 200),
+    );
+    expect(await sidesOf(page)).toEqual([['Which ocean is largest?', 'The Pacific']]);
   });
 
   test('rules part rows whose cells both wrap', async () => {
@@ -257,6 +267,19 @@ describe('slides', () => {
       ],
     }));
     expect((await cardsOf(...deck)).map((card) => card.front)).toEqual(names);
+  });
+
+  test('a listing is shown as a picture, beside what is said of it', async () => {
+    const page = slide('Loops', [
+      '• The body runs while the test holds',
+      'while (more) {',
+      '  read();',
+      '  count();',
+      '}',
+    ]);
+    expect(await cardsOf(page)).toMatchObject([
+      { front: 'Loops', back: 'The body runs while the test holds', picture: { page: 1 } },
+    ]);
   });
 
   test('a title that says nothing alone takes the one before it', async () => {

@@ -60,7 +60,7 @@ export type Page = Omit<DrawnPage, 'spans' | 'dots' | 'dividers'> & { mirrored: 
 export type Region = Box & { page: number; rotation: number };
 
 export type Paragraph = Line & { type: 'paragraph'; page: number; lineCount: number };
-export type Illustration = Box & { type: 'illustration'; page: number; region: Region };
+export type Illustration = Box & { type: 'illustration'; page: number; region: Region; isFormula?: boolean };
 /** `style` is equal for rows that are set in the same type. */
 export type TableRow = { cells: string[]; style: string; picture?: Region };
 export type Table = Box & { type: 'table'; page: number; rows: TableRow[]; region: Region };

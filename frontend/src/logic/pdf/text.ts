@@ -76,6 +76,9 @@ export const endsSentence = (text: string): boolean => /[.!?。！？؟।]["”
 export const endsWithColon = (text: string): boolean => /[:：]$/u.test(text.slice(-1));
 export const isQuestion = (text: string): boolean => /[?？؟]$/u.test(text.slice(-1));
 
+export const looksLikeCode = (text: string): boolean =>
+  /(?:\w\([^;]*\)|= [^;]+);$|(?:^| )[{}]$|^(?:\/\/|#) /.test(text.slice(-200));
+
 const SENTENCE_GAP =
   /(?<=[.!?؟।]["”’)]?)(?<!\b(?:\p{L}|al|cf|etc|vs|Dr|Mrs?|Ms|Prof|St|Figs?|Eq|No|pp|approx)\.) (?=[^\p{Ll}])|(?<=[。！？])(?![」）])/u;
 export const sentencesOf = (text: string): string[] => text.split(SENTENCE_GAP);

@@ -1,16 +1,9 @@
 import { type BodyStyle, extended } from '../layout/paragraphs';
 import type { Block, Illustration, Paragraph } from '../page';
-import {
-  endsSentence,
-  endsWithColon,
-  isQuestion,
-  joinSentences,
-  sentencesOf,
-  startsLowerCase,
-  wordCount,
-} from '../text';
+import { endsSentence, endsWithColon, joinSentences, sentencesOf, startsLowerCase, wordCount } from '../text';
 import { forEachPausing, type Pause } from '../pausing';
 import { headingRank, isTitleLike } from './headings';
+import { isLettered, isUnanswered, questionIn } from './questions';
 import { createTableReader } from './tableTopics';
 import { canBeFront, definitionsIn, type Entry, entryIn, isListedEntry } from './terms';
 import { bareHeading, pointOf, qualified, type Topic, topicOf } from './topic';
@@ -53,30 +46,12 @@ function acrossBreaks(blocks: Block[], body: BodyStyle): Block[] {
   return joined;
 }
 
-/** A question, with the answer where that is in the same paragraph. */
-function questionIn({ text, marker }: Paragraph): { question: string; answer: string } | null {
-  const isLabelled = QUESTION_LABEL.test(text);
-  const asked = text.replace(QUESTION_LABEL, '');
-  const [, question = asked, answer = ''] = /^(.{8,200}?[?？؟])\s*(.*)$/u.exec(asked) ?? [];
-  const isAsked =
-    isLabelled || (isQuestion(question) && (answer === '' || marker !== null || ANSWER_LABEL.test(answer)));
-  return isAsked && canBeFront(question) && !startsLowerCase(question) && !/\p{L}{4}\. /u.test(question)
-    ? { question, answer: answer.replace(ANSWER_LABEL, '') }
-    : null;
-}
-
 const hasStatement = ({ points }: Topic): boolean =>
   points.some((point) => point.marker !== null || (endsSentence(point.text) && wordCount(point.text) > 5));
 
 /** Not "Introduction", and not the names of the authors under the title. */
 const namesSubject = ({ title, topic }: Section, depth: number): boolean =>
   !DEPENDENT.test(title) && !ASIDE.test(title) && (depth === 0 || topic.page > 1 || hasStatement(topic));
-
-const isLettered = (text: string): boolean => /^\(?[a-e][.)]/i.test(text);
-
-/** The choices of a test question, with nothing to tell which is right. */
-const isUnanswered = ({ front, points }: Topic): boolean =>
-  isQuestion(front) && points.length > 1 && points.every((point) => isLettered(point.marker ?? point.text));
 
 /** The topics of a book, a paper, notes or a glossary: sections, terms, questions, captions and rows. */
 export async function proseTopics(pageBlocks: Block[], body: BodyStyle, pause: Pause): Promise<Topic[]> {
@@ -94,11 +69,11 @@ export async function proseTopics(pageBlocks: Block[], body: BodyStyle, pause: P
       : label;
 
   function openSection(heading: Paragraph, rank: number): void {
-    while (sections.length > 0 && sections.at(-1)!.rank <= rank + 0.2) sections.pop();
     const title = bareHeading(heading.text.replace(QUESTION_LABEL, ''));
+    if (PARTICULARS.test(title)) return;
+    while (sections.length > 0 && sections.at(-1)!.rank <= rank + 0.2) sections.pop();
     const isFaint = rank <= body.size * 1.02;
-    const ignored =
-      HOUSEKEEPING.test(title) || PARTICULARS.test(title) || (isFaint && !!sections.at(-1)?.ignored);
+    const ignored = HOUSEKEEPING.test(title) || (isFaint && !!sections.at(-1)?.ignored);
     const topic = topicOf(frontFor(title), heading.page, '', CARDS_PER_SECTION);
     sections.push({ title, rank, topic: ignored ? topic : add(topic), ignored });
     entry = null;

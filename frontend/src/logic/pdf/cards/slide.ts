@@ -1,9 +1,18 @@
-import { touches } from '../geometry';
-import type { LaidOutPage } from '../layout/blocks';
+import { boundsOf, touches } from '../geometry';
+import { type LaidOutPage, regionOf } from '../layout/blocks';
 import { isAllBold } from '../layout/paragraphs';
-import { type Block, type Illustration, type Paragraph, SCANNED, type Table } from '../page';
+import { type Block, type Illustration, type Paragraph, type Region, SCANNED, type Table } from '../page';
 import { prevailing, share } from '../statistics';
-import { endsSentence, endsWithColon, fingerprint, isQuestion, letterCount, wordCount } from '../text';
+import {
+  endsSentence,
+  endsWithColon,
+  fingerprint,
+  isQuestion,
+  letterCount,
+  looksLikeCode,
+  LOST_SIGN,
+  wordCount,
+} from '../text';
 import { canBeFront } from './terms';
 import { bareHeading, qualified } from './topic';
 import { CAPTION, CLASSWORK, INSTRUCTION, PARTICULARS } from './vocabulary';
@@ -13,6 +22,8 @@ export type Slide = {
   title: string;
   paragraphs: Paragraph[];
   others: (Illustration | Table)[];
+  /** All that is under the title, where text alone would not do it justice. */
+  whole?: Region;
 };
 
 const LINK = /https?:\/\/|www\.|\S@\S+\.\w/;
@@ -45,7 +56,28 @@ function headingOf(paragraphs: Paragraph[], height: number): Paragraph[] {
   return subtitle ? [title, subtitle] : [title];
 }
 
-export function slideOf({ number, height, blocks }: LaidOutPage): Slide {
+const isCode = ({ face, text, marker }: Paragraph): boolean =>
+  marker === null && (face === 'code' || looksLikeCode(text));
+
+/** What still reads as text beside a picture of the whole slide. */
+export const isCommentary = (one: Paragraph): boolean =>
+  one.face === 'prose' && !isCode(one) && (one.marker !== null || wordCount(one.text) >= 6);
+
+/** A listing needs its indents, and a derivation needs each formula in its place. */
+function wholeOf(page: LaidOutPage, paragraphs: Paragraph[], others: Block[]): Region | undefined {
+  const formulas = others.filter((block) => block.type === 'illustration' && block.isFormula);
+  const isIncomplete = formulas.length > 1 || paragraphs.some((one) => one.text.includes(LOST_SIGN));
+  const cells = others.flatMap((block) =>
+    block.type === 'table' ? block.rows.flatMap((row) => row.cells) : [],
+  );
+  const isListing = paragraphs.filter(isCode).length + cells.filter(looksLikeCode).length >= 4;
+  return isIncomplete || isListing
+    ? regionOf(boundsOf([...paragraphs, ...others]), page, page.height / 60)
+    : undefined;
+}
+
+export function slideOf(page: LaidOutPage): Slide {
+  const { number, height, blocks } = page;
   const all = blocks.filter(isParagraph);
   const heading = headingOf(all, height);
   const [title, subtitle] = heading.map((one) => bareHeading(one.text));
@@ -58,15 +90,18 @@ export function slideOf({ number, height, blocks }: LaidOutPage): Slide {
     PARTICULARS.test(one.text.split(':')[0]!);
   const isFinePrint = (one: Paragraph): boolean =>
     one.marker === null && one.face !== 'code' && (one.size < size * 0.72 || one.size < height / 45);
-  return {
-    page: number,
-    title: subtitle ? qualified(title, subtitle) : (title ?? ''),
-    paragraphs: rest.filter((one) => !isCredit(one) && !isFinePrint(one)),
-    // On a slide that is one picture, what OCR takes for a table is the labels of a chart.
-    others: all.some((one) => one.font === SCANNED && one !== heading[0])
-      ? []
-      : blocks.filter((block) => block.type !== 'paragraph'),
-  };
+  const paragraphs = rest.filter((one) => !isCredit(one) && !isFinePrint(one));
+  // On a slide that is one picture, what OCR takes for a table is the labels of a chart.
+  const isScan = rest.some((one) => one.font === SCANNED);
+  const others = isScan ? [] : blocks.filter((block) => block.type !== 'paragraph');
+  const named = subtitle ? qualified(title, subtitle) : (title ?? '');
+  return { page: number, title: named, paragraphs, others, whole: wholeOf(page, paragraphs, others) };
+}
+
+/** The title of a slide that only opens a section. */
+export function sectionNamed({ title, paragraphs: [only, ...more], others }: Slide): string | undefined {
+  const opens = title === '' && only && more.length + others.length === 0;
+  return opens && wordCount(only.text) <= 6 && canBeFront(only.text) ? bareHeading(only.text) : undefined;
 }
 
 /** A slide that builds up is printed once for each step. */

@@ -7,9 +7,11 @@ import { share, sum } from '../statistics';
 import { endsSentence, fingerprint, isQuestion, wordCount } from '../text';
 import {
   isClasswork,
+  isCommentary,
   isCover,
   isParagraph,
   isStepTowards,
+  sectionNamed,
   type Slide,
   slideOf,
   withoutLabels,
@@ -63,6 +65,10 @@ function ownTopic(
 }
 
 function topicsOn(slide: Slide, title: string, readTable: ReturnType<typeof createTableReader>): Topic[] {
+  if (slide.whole) {
+    const points = groupsOf(slide.paragraphs.filter(isCommentary)).flatMap((group) => group.points);
+    return title === '' ? [] : [{ ...topicOf(title, slide.page), points, pictures: [slide.whole] }];
+  }
   const context = GLOSSARY.test(slide.title) ? undefined : title;
   const groups = groupsOf(withoutLabels(slide.paragraphs));
   const isCrowded =
@@ -122,7 +128,7 @@ export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<T
     const { title } = slide;
     if (isCover(slide) || isAgenda(slide) || HOUSEKEEPING.test(title) || isClasswork(slide)) return [];
     const leans = DEPENDENT.test(title) || ASIDE.test(title);
-    if (!leans && title !== '') subject = title;
+    subject = sectionNamed(slide) ?? (leans || title === '' ? subject : title);
     if (isStepTowards(slide, slides[index + 1])) return [];
     const isShared = [index - 1, index + 1].some(
       (near) => slides[near]?.title === title && !isStepTowards(slides[near], slide),

@@ -48,7 +48,9 @@ export function createTableReader(onSlides: boolean): (table: Table, context?: s
     const entries = rows.filter((row) => !header || keyOf(row) !== keyOf(header));
     const values = entries.flatMap((row) => row.cells.slice(1));
     // A grid of measurements is for looking up, and a list of page numbers is a table of contents.
-    if (share(values, isNumeric) > 0.6 && (!header || header.cells.length > 3)) return [];
+    const isBare = (cell: string): boolean => isNumeric(cell) || cell.length <= 1;
+    if (share(values, isBare) > 0.6 && (header ? header.cells.length > 3 : share(values, isNumeric) > 0.3))
+      return [];
 
     return entries.flatMap(({ cells: [first = '', ...others], picture }) => {
       const front = first.replace(/\s*[:：–—-]$/u, '').replace(/\n/g, ' ');

@@ -15,7 +15,7 @@ export function canBeFront(text: string): boolean {
     hasWord &&
     !text.includes(LOST_SIGN) &&
     text.length <= (isQuestion(text) ? 220 : 130) &&
-    !/^(page|slide) \d+|---|[=,;]$/i.test(text)
+    !/^(page|slide) \d+|---|[=,;{]$/i.test(text)
   );
 }
 

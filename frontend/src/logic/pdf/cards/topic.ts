@@ -32,7 +32,7 @@ export const topicOf = (front: string, page: number, text = '', mostCards = 1): 
 
 const SECTION_NUMBER = /^(?:\d{1,2}(?:\.\d{1,2})*\.?|[IVX]{1,4}\.)\s+(?=[\p{Lu}\p{Lo}])/u;
 const CONTINUED =
-  /[\s,–—-]*(?:\((?:cont[^()]{0,8}|\d{1,2}(?:\s?(?:\/|of)\s?\d{1,2})?|[IVX]{1,4})\)|\bcont(?:inued|['’]?d\.?|\.))$/i;
+  /[\s,–—-]*(?:\((?:cont[^()]{0,8}|\d{1,2}(?:\s?(?:\/|of)\s?\d{1,2})?|[IVX]{1,4})\)|(?<=[–-] )\d$|\bcont(?:inued|['’]?d\.?|\.))$/i;
 
 /** A heading without its section number, its "(cont.)" or a closing colon. */
 export const bareHeading = (text: string): string =>

@@ -9,9 +9,9 @@ export const HOUSEKEEPING = whole(
     '(?:learning |lecture |chapter |course )?(?:objectives|outcomes)|topics',
     'references?|bibliography|works cited|(?:further|suggested|required) readings?|readings?|see also|external links',
     'acknowledge?ments?|(?:image |photo )?credits|author contributions|funding|competing interests|licen[cs]e',
-    '(?:any )?questions|q ?& ?a|thanks?(?: you)?(?: for .*)?|the end|end of .*',
+    'any questions|thanks?(?: you)?(?: for .*)?|the end|end of .*',
     'announcements?|administrivia|(?:some |course )?logistics|homework|office hours|grading|reminders?|about me|next steps',
-    'índice|contenidos?|referencias|bibliograf[ií]a|gracias|preguntas|referências|sumário|obrigad[oa]',
+    'índice|contenidos?|referencias|bibliograf[ií]a|gracias|referências|sumário|obrigad[oa]',
     'sommaire|table des matières|références|bibliographie|merci|remerciements',
     'inhalt(?:sverzeichnis)?|gliederung|literatur(?:verzeichnis)?|quellen|vielen dank.*|indice|grazie',
     '目次|目录|参考文献|謝辞|致谢|谢谢|목차|참고 ?문헌|المراجع|الفهرس|المحتويات',
@@ -105,7 +105,7 @@ export const CLASSWORK = new RegExp(
   anyOf(
     '(?:^|\\s)(?:exercises?|quiz|poll|demo|ejercicios?|exercices?|übung(?:en)?)(?:$| ?[\\d#:!])',
     '^(?:(?:in-class |group |class )?activity|discussion questions?|practice|assignments?|lab|practical(?: time| work)?|think|pair|share|vote)(?:$| ?[\\d#:!])',
-    '\\bhomework\\b',
+    '\\bhomework\\b|^(?:questions|preguntas|q ?& ?a)\\W*$',
   ),
   'iu',
 );

@@ -23,9 +23,13 @@ export function readSigns(drawn: string, font: string, face: Face): string {
     if (face === 'dingbat') return code;
     return SYMBOL.get(code) ?? (SYMBOL_AS_ASCII.test(code) ? code : LOST_SIGN);
   });
-  // Office's equations name each of their letters twice.
+  // Office's equations name each of their letters twice, and may name a letter as the one before it.
   if (OFFICE_EQUATION_FONT.test(font))
-    return drawn.replace(/([\u{1D400}-\u{1D7FF}])\1/gu, '$1').replace(UNMAPPED, LOST_SIGN);
+    return drawn
+      .replace(/([\u{1D400}-\u{1D7FF}])\1+/gu, (run, letter) =>
+        run === letter + letter ? letter : LOST_SIGN,
+      )
+      .replace(UNMAPPED, LOST_SIGN);
   // TeX strikes a sign through with a glyph of its own, whose code is that of a 6.
   if (/CMSY|MathSymbols/.test(font) && text.includes('6')) return text.replace('6', '\u0338');
   if (face === 'math') return text.replace(UNMAPPED, LOST_SIGN);

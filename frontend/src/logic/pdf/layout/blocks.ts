@@ -10,7 +10,8 @@ import { type BodyStyle, isAllBold, paragraphsOf } from './paragraphs';
 import { flowsOf } from './readingOrder';
 import type { Grid } from './tables';
 
-export type LaidOutPage = { number: number; height: number; isSlide: boolean; blocks: Block[] };
+type Frame = Pick<Page, 'number' | 'width' | 'height' | 'rotation' | 'mirrored'>;
+export type LaidOutPage = Frame & { isSlide: boolean; blocks: Block[] };
 export type Layout = { pages: LaidOutPage[]; body: BodyStyle };
 
 function collectWords(words: Set<string>, { lines }: Page): void {
@@ -46,7 +47,7 @@ function bodyStyleOf(pages: Page[]): BodyStyle {
   };
 }
 
-function regionOf(box: Box, page: Page, pad: number): Region {
+export function regionOf(box: Box, page: Frame, pad: number): Region {
   const { left, top, right, bottom } = page.mirrored ? mirrored(box, page.width) : box;
   const padded = { left: left - pad, top: top - pad, right: right + pad, bottom: bottom + pad };
   const whole = { left: 0, top: 0, right: page.width, bottom: page.height };
@@ -116,7 +117,8 @@ function blocksOf(page: Page, body: BodyStyle): Block[] {
         ),
   );
   for (const figure of [...unplaced].sort((a, b) => a.top - b.top)) {
-    blocks.splice(placeOf(figure, blocks), 0, illustrationOf(figure, figure.kind === 'picture' ? 0 : pad));
+    const illustration = illustrationOf(figure, figure.kind === 'picture' ? 0 : pad);
+    blocks.splice(placeOf(figure, blocks), 0, { ...illustration, isFormula: figure.kind === 'formula' });
   }
   return blocks;
 }
@@ -133,10 +135,10 @@ export async function layOut(pages: Page[], checkpoint: Checkpoint): Promise<Lay
   const laidOut: LaidOutPage[] = [];
   for (const page of pages) {
     await checkpoint(laidOut.length, pages.length);
+    const { lines, figures, rules, ...frame } = page;
     const bare = withoutFurniture(page, repeats, body.size, pages.length);
     laidOut.push({
-      number: page.number,
-      height: page.height,
+      ...frame,
       isSlide: page.width > page.height && body.size > page.height / 48,
       blocks: blocksOf(withFiguresSettled(bare, body.size), body),
     });

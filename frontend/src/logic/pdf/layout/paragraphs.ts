@@ -1,6 +1,14 @@
 import { boundsOf, union, widthOf } from '../geometry';
 import type { Face, Line, Paragraph } from '../page';
-import { endsSentence, endsWithColon, isQuestion, joinWrapped, startsLowerCase, wordCount } from '../text';
+import {
+  endsSentence,
+  endsWithColon,
+  isQuestion,
+  joinWrapped,
+  looksLikeCode,
+  startsLowerCase,
+  wordCount,
+} from '../text';
 
 /** What most of a document's text is like. */
 export type BodyStyle = {
@@ -51,6 +59,7 @@ function wrapsOnto(paragraph: Paragraph, above: Line, line: Line, margin: number
   if (line.marker !== null || Math.abs(above.size - size) > size * 0.08 || line.left > above.right)
     return false;
   if (line.face === 'code' && above.face === 'code' && body.face !== 'code') return false;
+  if (/[{}]$/.test(line.text) && looksLikeCode(line.text)) return false;
   if (paragraph.marker !== null && line.left < paragraph.left - size * 0.5) return false;
   if (isAllBold(paragraph) !== isAllBold(line) && !(inMidSentence && (isFull || !isAllBold(paragraph))))
     return false;
