@@ -1,4 +1,4 @@
-import { z } from 'zod/mini';
+import { z } from 'zod';
 import { NO_PROGRESS, type Progress } from '../src/logic/breaks/progress';
 import { UserError } from '../src/logic/common/errors';
 import type { ReportProblem } from '../src/logic/common/problems';
@@ -16,9 +16,9 @@ export type FlagValues = Pick<Choices, 'tutorialDone' | 'paused' | 'a11yConsentA
   problem: string | null;
 };
 
-type Flag<Value> = { title: string; shape: z.ZodMiniType<Value>; initial: Value };
+type Flag<Value> = { title: string; shape: z.ZodType<Value>; initial: Value };
 
-const count = z.int().check(z.minimum(0));
+const count = z.int().nonnegative();
 
 const FLAGS: { [Name in keyof FlagValues]: Flag<FlagValues[Name]> } = {
   tutorialDone: { title: 'tutorial mark', shape: z.boolean(), initial: DEFAULT_CHOICES.tutorialDone },

@@ -44,8 +44,8 @@ export async function openLibrary(
     return deck;
   }
 
-  async function requireCard(queries: Queries, cardId: string): Promise<Card> {
-    const card = await cards.selectCard(queries, cardId);
+  async function requireCard(queries: Queries, cardSeq: number): Promise<Card> {
+    const card = await cards.selectCard(queries, cardSeq);
     if (!card) throw new UserError('This card has been deleted.');
     return card;
   }
@@ -93,7 +93,7 @@ export async function openLibrary(
     reload: async () => deckList.set(await decks.selectDecks(db)),
     workload: (at) => selectWorkload(db, at),
     cards: (deckId, page) => cards.selectCards(db, deckId, page),
-    card: (cardId) => cards.selectCard(db, cardId),
+    card: (cardSeq) => cards.selectCard(db, cardSeq),
     clearReviews: () => change(deleteReviews),
     renameDeck: (deckId, name) =>
       change((queries) => decks.updateDeck(queries, deckId, 'name', requireDeckName(name))),
@@ -111,15 +111,15 @@ export async function openLibrary(
         const card = newCard({ front, back, example: example ?? undefined }, new Map());
         return cards.insertCards(queries, requireDeck(deckId).id, [card], now());
       }),
-    editCard: (cardId, typed) =>
+    editCard: (cardSeq, typed) =>
       change(async (queries) => {
-        const card = await requireCard(queries, cardId);
+        const card = await requireCard(queries, cardSeq);
         const text = tidied(typed);
         requireBothSides(text, { front: !!card.frontImagePath, back: !!card.backImagePath });
         await cards.updateCard(queries, card, text, lessonAfterEdit(card, text));
       }),
-    deleteCard: (cardId) =>
-      change(async (queries) => cards.deleteCard(queries, await requireCard(queries, cardId))),
+    deleteCard: (cardSeq) =>
+      change(async (queries) => cards.deleteCard(queries, await requireCard(queries, cardSeq))),
   };
 }
 

@@ -63,9 +63,9 @@ function anyCasePattern(text: string): string {
   return `*${letters.join('')}*`;
 }
 
-export async function selectCard(db: Queries, cardId: string): Promise<Card | null> {
-  const [row] = await db.all<{ card: string }>(`SELECT ${CARD_JSON} AS card FROM cards WHERE id = ?`, [
-    cardId,
+export async function selectCard(db: Queries, cardSeq: number): Promise<Card | null> {
+  const [row] = await db.all<{ card: string }>(`SELECT ${CARD_JSON} AS card FROM cards WHERE seq = ?`, [
+    cardSeq,
   ]);
   return row ? toCard(row) : null;
 }

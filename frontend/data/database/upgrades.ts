@@ -32,7 +32,7 @@ const STEPS = [
   );
   CREATE TABLE cards (
     seq INTEGER PRIMARY KEY AUTOINCREMENT,
-    id TEXT NOT NULL UNIQUE,
+    id TEXT NOT NULL, -- Not indexed: random keys would make large imports slow down as they go.
     deck_id TEXT NOT NULL,
     front TEXT NOT NULL,
     back TEXT NOT NULL,

@@ -8,8 +8,8 @@ export type Routes = {
   Tutorial: undefined;
   Permissions: undefined;
   DeckDetail: { deckId: string };
-  /** With no `cardId`, a new card. */
-  CardEditor: { deckId: string; cardId?: string };
+  /** With no `cardSeq`, a new card. */
+  CardEditor: { deckId: string; cardSeq?: number };
   LanguagePicker: undefined;
   PdfImport: undefined;
   FileImport: undefined;

@@ -67,8 +67,8 @@ test('an update keeps progress, edits, deletions and added cards', async () => {
     [studied.seq, studied.deckId],
   );
   const reviews = await database.all('SELECT * FROM reviews');
-  await library.editCard(edited.id, { ...edited, back: 'my own words' });
-  await library.deleteCard(deleted.id);
+  await library.editCard(edited.seq, { ...edited, back: 'my own words' });
+  await library.deleteCard(deleted.seq);
   await library.addCard(studied.deckId, { front: 'hola', back: 'hello', example: null });
 
   expect(await updateDecks(library, serverWith({ es: markHeadwords }))).toBe(1);

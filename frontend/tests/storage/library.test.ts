@@ -51,9 +51,9 @@ test('a side needs text or a picture', async () => {
     draft(0, { cards: [{ front: '', back: 'cow', frontPicture: picture() }] }),
   );
   const [card] = await cardsOf(library, deck);
-  await library.editCard(card.id, { front: ' ', back: ' a cow ', example: '' });
-  expect(await library.card(card.id)).toMatchObject({ front: '', back: 'a cow', example: null });
-  await expect(library.editCard(card.id, { front: 'x', back: ' ', example: null })).rejects.toThrow(
+  await library.editCard(card.seq, { front: ' ', back: ' a cow ', example: '' });
+  expect(await library.card(card.seq)).toMatchObject({ front: '', back: 'a cow', example: null });
+  await expect(library.editCard(card.seq, { front: 'x', back: ' ', example: null })).rejects.toThrow(
     'The back is empty',
   );
   await expect(library.addCard(deck.id, { front: '', back: 'x', example: null })).rejects.toThrow(
@@ -67,7 +67,7 @@ test('counts follow cards being added, reviewed and deleted', async () => {
   await library.addCard(deck.id, { front: 'one more', back: 'card', example: null });
   const [first, second, third] = await cardsOf(library, deck);
   await Promise.all([study.saveReview(first, FIRST_REVIEW), study.saveReview(second, FIRST_REVIEW)]);
-  await Promise.all([library.deleteCard(second.id), library.deleteCard(third.id)]);
+  await Promise.all([library.deleteCard(second.seq), library.deleteCard(third.seq)]);
   expect(library.decks.get()[0].cardCount).toBe(1199);
   expect(await library.workload(FIRST_REVIEW.dueAt)).toEqual([{ deckId: deck.id, due: 1, unseen: 1198 }]);
 });
@@ -120,8 +120,8 @@ test('a revision corrects untouched cards, and keeps progress, edits and deletio
   const deck = await library.addDeck(edition(1));
   const [a, b, c] = await cardsOf(library, deck);
   await study.saveReview(a, FIRST_REVIEW);
-  await library.editCard(b.id, { front: 'mine', back: '-', example: null });
-  await library.deleteCard(c.id);
+  await library.editCard(b.seq, { front: 'mine', back: '-', example: null });
+  await library.deleteCard(c.seq);
   await library.reviseDeck(deck.id, edition(2));
   const cards = await cardsOf(library, deck);
   expect(cards.map((card) => [card.front, card.lesson.reading])).toEqual([

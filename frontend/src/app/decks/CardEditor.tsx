@@ -20,7 +20,7 @@ import type { RouteProps } from '../routes';
 const BLANK: CardText = { front: '', back: '', example: null };
 
 export default function CardEditor({ navigation, route }: RouteProps<'CardEditor'>): ReactElement {
-  const { deckId, cardId } = route.params;
+  const { deckId, cardSeq } = route.params;
   const { library } = useServices();
   const [card, setCard] = useState<Card | null>(null);
   const [typed, setTyped] = useState<Partial<CardText>>({});
@@ -29,8 +29,8 @@ export default function CardEditor({ navigation, route }: RouteProps<'CardEditor
   const { run, busy, error } = useJob();
 
   useEffect(() => {
-    if (cardId) void run(async () => setCard(await library.card(cardId)));
-  }, [library, cardId, run]);
+    if (cardSeq) void run(async () => setCard(await library.card(cardSeq)));
+  }, [library, cardSeq, run]);
 
   const text = { ...BLANK, ...card, ...typed };
   const errors = emptySides(text, { front: !!card?.frontImagePath, back: !!card?.backImagePath });
@@ -43,7 +43,7 @@ export default function CardEditor({ navigation, route }: RouteProps<'CardEditor
   function save(): void {
     setHasTriedToSave(true);
     if (errors.front || errors.back) return;
-    void finishWith(() => (cardId ? library.editCard(cardId, text) : library.addCard(deckId, text)));
+    void finishWith(() => (cardSeq ? library.editCard(cardSeq, text) : library.addCard(deckId, text)));
   }
 
   const side = (name: 'front' | 'back', label: string, picture?: string | null): ReactElement => (
@@ -71,7 +71,7 @@ export default function CardEditor({ navigation, route }: RouteProps<'CardEditor
   );
 
   return (
-    <Screen title={cardId ? 'Edit card' : 'New card'} onBack={navigation.goBack} footer={footer}>
+    <Screen title={cardSeq ? 'Edit card' : 'New card'} onBack={navigation.goBack} footer={footer}>
       {card?.aiGenerated && (
         <>
           <AiBadge />
@@ -101,7 +101,7 @@ export default function CardEditor({ navigation, route }: RouteProps<'CardEditor
           title="Delete this card?"
           message="The card and your progress on it will be gone for good."
           confirmTitle="Delete"
-          onConfirm={() => finishWith(() => library.deleteCard(card.id))}
+          onConfirm={() => finishWith(() => library.deleteCard(card.seq))}
           onCancel={() => setIsDeleting(false)}
         />
       )}

@@ -106,7 +106,7 @@ export default function DeckDetail({ navigation, route }: RouteProps<'DeckDetail
             titleLang={card.lesson?.lang}
             detailLang={card.lesson?.nativeLang}
             lines={2}
-            onPress={() => navigation.navigate('CardEditor', { deckId, cardId: card.id })}
+            onPress={() => navigation.navigate('CardEditor', { deckId, cardSeq: card.seq })}
           >
             {card.aiGenerated && <AiBadge />}
           </Row>

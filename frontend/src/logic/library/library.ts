@@ -15,10 +15,10 @@ export interface Library {
   deleteDeck(deckId: string): Promise<void>;
   /** A page of a deck in its order, narrowed to the cards that hold `search`. */
   cards(deckId: string, page: { afterSeq: number; limit: number; search?: string }): Promise<Card[]>;
-  card(cardId: string): Promise<Card | null>;
+  card(cardSeq: number): Promise<Card | null>;
   addCard(deckId: string, text: CardText): Promise<void>;
-  editCard(cardId: string, text: CardText): Promise<void>;
-  deleteCard(cardId: string): Promise<void>;
+  editCard(cardSeq: number, text: CardText): Promise<void>;
+  deleteCard(cardSeq: number): Promise<void>;
   /** Rewrites a language deck's cards by meaning. Progress, edited cards and deletions stay. */
   reviseDeck(deckId: string, revised: DraftDeck): Promise<void>;
   clearReviews(): Promise<void>;

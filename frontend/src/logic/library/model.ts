@@ -36,7 +36,7 @@ export type CardText = { front: string; back: string; example: string | null };
 
 export type Card = CardText & {
   id: string;
-  /** Rises with each card made, which is the order within a deck. */
+  /** Rises with each card made, which is the order within a deck. Cards are looked up by it. */
   seq: number;
   deckId: string;
   frontImagePath: string | null;
