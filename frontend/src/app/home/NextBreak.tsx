@@ -6,12 +6,13 @@ import ProgressBar from '../../components/ProgressBar';
 import { gap } from '../../components/theme';
 import { useObservable } from '../../components/useObservable';
 import { useServices } from '../../components/useServices';
+import { useWhileInFront } from '../../components/useWhileInFront';
 import Words from '../../components/Words';
 import { counted, minutesAndSeconds } from '../../logic/common/wording';
 
 export default function NextBreak(): ReactElement {
   const services = useServices();
-  const { status, accumulatedSec, cardsShown } = useObservable(services.progress);
+  const { status, accumulatedSec, cardsShown } = useWhileInFront(services.progress);
   const { intervalMin, paused } = useObservable(services.settings);
   const interval = intervalMin * 60;
   const isDue = status !== 'counting';

@@ -32,7 +32,8 @@ export default function SessionDecks({ decks }: Props): ReactElement {
         () => returning.remove(),
         library.decks.subscribe(count),
         progress.subscribe(({ status }) => {
-          if (lastStatus !== status && (status === 'counting' || status === 'cowShown')) count();
+          const isOver = lastStatus !== status && (status === 'counting' || status === 'cowShown');
+          if (isOver && AppState.currentState !== 'background') count();
           lastStatus = status;
         }),
       ];
