@@ -1,6 +1,7 @@
 import { unwatched } from '../../src/logic/common/checkpoint';
 import { makeCards } from '../../src/logic/pdf/cards/makeCards';
 import { layOut } from '../../src/logic/pdf/layout/blocks';
+import { unstacked } from '../../src/logic/pdf/layout/handouts';
 import { withLines } from '../../src/logic/pdf/layout/lines';
 
 /** Every glyph is half an em wide. */
@@ -30,9 +31,19 @@ export const slide = (title, lines) => ({
 });
 
 export function layoutOf(...pages) {
-  const blank = { rotation: 0, figures: [], rules: [], dividers: [], dots: [] };
+  const blank = {
+    rotation: 0,
+    figures: [],
+    rules: [],
+    dividers: [],
+    dots: [],
+    frames: [],
+    origin: { x: 0, y: 0 },
+  };
   return layOut(
-    pages.map((page, index) => withLines({ ...blank, number: index + 1, ...page })),
+    pages
+      .flatMap((page, index) => unstacked({ ...blank, number: index + 1, position: index + 1, ...page }))
+      .map(withLines),
     unwatched,
   );
 }

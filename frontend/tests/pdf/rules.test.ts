@@ -3,7 +3,7 @@ import { readSigns } from '../../src/logic/pdf/extract/signs';
 import { likelyLanguage } from '../../src/logic/pdf/language';
 import { passagesOf } from '../../src/logic/pdf/passages';
 import { previewOf } from '../../src/logic/pdf/preview';
-import { LOST_SIGN } from '../../src/logic/pdf/text';
+import { LOST_SIGN, plainText } from '../../src/logic/pdf/text';
 import { BOLD, cardsOf, column, HEADING, layoutOf, sheet, sidesOf, slide, span } from './pages';
 
 const under = (heading, ...spans) => sheet([span(heading, 50, 150, HEADING), ...spans]);
@@ -111,6 +111,12 @@ describe('glyphs', () => {
     ['X', 'CMEX10', 'math', LOST_SIGN],
   ] as const)('%s in %s is read as the sign that it shows', (drawn, font, face, sign) => {
     expect(readSigns(drawn, font, face)).toBe(sign);
+  });
+
+  test('a ligature that the PDF does not name is told from its word', () => {
+    const words =
+      'first define reflection flow conflict different effect efficient office traffic off benefit';
+    expect(plainText(words.replace(/ffi|f[fil]/g, '\0'))).toBe(words);
   });
 
   test('a sentence with an unreadable sign is left out, not made false', async () => {
@@ -267,6 +273,20 @@ describe('slides', () => {
       ],
     }));
     expect((await cardsOf(...deck)).map((card) => card.front)).toEqual(names);
+  });
+
+  test('a handout is read slide by slide, and a picture is taken from its own slide', async () => {
+    const frames = [100, 450].map((top) => ({ left: 100, right: 500, top, bottom: top + 300 }));
+    const spans = ['Rain', 'Snow'].flatMap((name, index) => [
+      span(name, 120, frames[index].top + 40, { size: 20 }),
+      span(`• ${name} falls from the clouds`, 120, frames[index].top + 90, { size: 12 }),
+    ]);
+    const picture = { left: 200, right: 350, top: 580, bottom: 720 };
+    const handout = sheet(spans, { frames, figures: [{ ...picture, kind: 'picture', identity: '' }] });
+    expect(await cardsOf(handout)).toMatchObject([
+      { front: 'Rain', page: 1, picture: undefined },
+      { front: 'Snow', page: 1, picture },
+    ]);
   });
 
   test('a listing is shown as a picture, beside what is said of it', async () => {

@@ -50,3 +50,11 @@ export function absorb<Group extends Box>(
   const near = groups.filter((group) => touches(group, shape, reach));
   return [...groups.filter((group) => !near.includes(group)), near.reduce(merge, shape)];
 }
+
+export const shifted = <Shape extends Box>(shape: Shape, x: number, y: number): Shape => ({
+  ...shape,
+  left: shape.left + x,
+  right: shape.right + x,
+  top: shape.top + y,
+  bottom: shape.bottom + y,
+});

@@ -28,11 +28,17 @@ export type Graphics = {
   dividers: Box[];
   /** Tiny shapes, which may be bullets. */
   dots: Box[];
+  /** Large rectangles, which may each hold a slide. */
+  frames: Box[];
 };
 
 /** A page turned so that its text is upright. Vertical writing is laid on its side. */
 export type DrawnPage = Graphics & {
   number: number;
+  /** The same as `number`, unless the page is one of several slides on a sheet. */
+  position: number;
+  /** Where its top left corner is on the sheet. */
+  origin: { x: number; y: number };
   width: number;
   height: number;
   rotation: number;
@@ -54,7 +60,10 @@ export type Line = Box & {
 };
 
 /** A right-to-left page is mirrored, so that every later step reads from the left. */
-export type Page = Omit<DrawnPage, 'spans' | 'dots' | 'dividers'> & { mirrored: boolean; lines: Line[] };
+export type Page = Omit<DrawnPage, 'spans' | 'dots' | 'dividers' | 'frames'> & {
+  mirrored: boolean;
+  lines: Line[];
+};
 
 /** A part of a page to draw as a card's picture. */
 export type Region = Box & { page: number; rotation: number };

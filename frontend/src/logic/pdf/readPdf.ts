@@ -9,6 +9,7 @@ import { readPage } from './extract/readPage';
 import { heightOf, widthOf } from './geometry';
 import { likelyLanguage } from './language';
 import { layOut } from './layout/blocks';
+import { unstacked } from './layout/handouts';
 import { withLines } from './layout/lines';
 import { refuseIfTooLarge } from './limits';
 import type { Page } from './page';
@@ -63,7 +64,7 @@ async function readPages(
     await listener.progress({ step: 'pages', done: number - 1, total: document.numPages });
     const drawn = (await onPage(document, number, (page) => readPage(page, platform))) ?? 'damaged';
     if (typeof drawn === 'string') skipped.push({ page: number, reason: drawn });
-    else pages.push(withLines(drawn));
+    else pages.push(...unstacked(drawn).map(withLines));
   }
   return { pages, skipped };
 }

@@ -1,3 +1,5 @@
+import { withLigaturesNamed } from './ligatures';
+
 const UNSPACED = '\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}ー、。「」（），：；！？';
 const UNSPACED_LETTER = new RegExp(`[${UNSPACED}]`, 'gu');
 const SPACE_INSIDE_UNSPACED = new RegExp(`(?<=[${UNSPACED}]) (?=[${UNSPACED}])`, 'gu');
@@ -26,7 +28,7 @@ const LOOSE_ACCENT = /(?:[´¨ˇ¸]|(?<=\p{L})[`ˆ˜]) ?\p{L}/gu;
 
 /** Ordinary letters and single spaces, from the glyphs of a PDF. */
 export function plainText(drawn: string): string {
-  return drawn
+  return withLigaturesNamed(drawn)
     .replace(GLYPH_VARIANTS, (glyphs) => glyphs.normalize('NFKC').replace(/ (?=\p{M})/gu, ''))
     .replace(LOOSE_ACCENT, (pair) => pair.slice(-1).replace('ı', 'i') + ACCENTS[pair[0]!])
     .replace(/\s/g, ' ')

@@ -19,6 +19,7 @@ import { CAPTION, CLASSWORK, INSTRUCTION, PARTICULARS } from './vocabulary';
 
 export type Slide = {
   page: number;
+  position: number;
   title: string;
   paragraphs: Paragraph[];
   others: (Illustration | Table)[];
@@ -77,7 +78,7 @@ function wholeOf(page: LaidOutPage, paragraphs: Paragraph[], others: Block[]): R
 }
 
 export function slideOf(page: LaidOutPage): Slide {
-  const { number, height, blocks } = page;
+  const { number, position, height, blocks } = page;
   const all = blocks.filter(isParagraph);
   const heading = headingOf(all, height);
   const [title, subtitle] = heading.map((one) => bareHeading(one.text));
@@ -95,7 +96,14 @@ export function slideOf(page: LaidOutPage): Slide {
   const isScan = rest.some((one) => one.font === SCANNED);
   const others = isScan ? [] : blocks.filter((block) => block.type !== 'paragraph');
   const named = subtitle ? qualified(title, subtitle) : (title ?? '');
-  return { page: number, title: named, paragraphs, others, whole: wholeOf(page, paragraphs, others) };
+  return {
+    page: number,
+    position,
+    title: named,
+    paragraphs,
+    others,
+    whole: wholeOf(page, paragraphs, others),
+  };
 }
 
 /** The title of a slide that only opens a section. */
@@ -138,6 +146,6 @@ export function withoutLabels(paragraphs: Paragraph[]): Paragraph[] {
 export const isClasswork = ({ title, paragraphs }: Slide): boolean =>
   CLASSWORK.test(title) || INSTRUCTION.test(paragraphs[0]?.text ?? '');
 
-export const isCover = ({ page, paragraphs }: Slide): boolean =>
-  page === 1 &&
+export const isCover = ({ position, paragraphs }: Slide): boolean =>
+  position === 1 &&
   paragraphs.every((one) => one.marker === null && !(endsSentence(one.text) && wordCount(one.text) > 6));

@@ -115,11 +115,11 @@ export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<T
     .filter((one) => canBeFront(one.text) && one.text.length < 60)
     .sort((a, b) => b.size - a.size)[0]?.text;
   const titles = new Set(slides.map((slide) => fingerprint(slide.title)));
-  const isAgenda = ({ page, title, paragraphs }: Slide): boolean =>
-    (page === 2 &&
+  const isAgenda = ({ position, title, paragraphs }: Slide): boolean =>
+    (position === 2 &&
       onCover.some((one) => one.text === title) &&
       paragraphs.every((one) => wordCount(one.text) <= 10)) ||
-    (page <= 4 &&
+    (position <= 4 &&
       paragraphs.length >= 3 &&
       share(paragraphs, (one) => titles.has(fingerprint(bareHeading(one.text)))) > 0.5);
   let subject = talk;

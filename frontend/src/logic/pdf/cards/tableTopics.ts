@@ -66,7 +66,9 @@ export function createTableReader(onSlides: boolean): (table: Table, context?: s
         const needsName =
           name && (others.length > 1 || isNumeric(cell)) && !(index === 0 && COLUMN_HEADER.test(name));
         const text = cell.replace(/^[:：–—=-] /u, '');
-        return text === '' ? [] : [needsName ? `${name}: ${text}` : text];
+        return text === '' || (text === front && others.length === 1)
+          ? []
+          : [needsName ? `${name}: ${text}` : text];
       });
       const topic = topicOf(qualified(context, front), page);
       topic.points = lines.map((text) => ({ text, marker: null, depth: 0, page }));

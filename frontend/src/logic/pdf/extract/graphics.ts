@@ -92,7 +92,7 @@ const mergeSketches = (a: Sketch, b: Sketch): Sketch => ({
 
 export function readGraphics(operators: PDFOperatorList, viewport: PageViewport, pdfjs: PdfJs): Graphics {
   const page = { left: 0, top: 0, right: viewport.width, bottom: viewport.height };
-  const graphics: Graphics = { figures: [], rules: [], dividers: [], dots: [] };
+  const graphics: Graphics = { figures: [], rules: [], dividers: [], dots: [], frames: [] };
   let sketches: Sketch[] = [];
   const keep = <Shape>(list: Shape[], shape: Shape, most = MAX_SHAPES): void =>
     void (list.length < most && list.push(shape));
@@ -113,7 +113,8 @@ export function readGraphics(operators: PDFOperatorList, viewport: PageViewport,
         if (widthOf(line) > 20) keep(graphics.rules, { ...line, top: line.bottom }, MAX_STROKES);
         if (heightOf(line) > 6) keep(graphics.dividers, { ...line, right: line.left }, MAX_STROKES);
       }
-      const isBackdrop = areaOf(box) > areaOf(page) / 4 || widthOf(box) > viewport.width * 0.8;
+      if (!slanted && areaOf(box) > areaOf(page) / 16) keep(graphics.frames, box);
+      const isBackdrop = areaOf(box) > areaOf(page) / 5 || widthOf(box) > viewport.width * 0.8;
       if (isBackdrop) return;
       const sketch = { ...box, paths: 1, slanted: Number(slanted && !isDot(box)) };
       const reach = sketches.length < MAX_SHAPES ? viewport.width / 60 : viewport.width / 10;

@@ -18,7 +18,7 @@ const TITLE_BAND = 0.25;
 /** A scanner app may stamp its name or a page number on a scan, as real text. */
 const STAMP_LETTERS = 40;
 
-const NO_GRAPHICS: Graphics = { figures: [], rules: [], dividers: [], dots: [] };
+const NO_GRAPHICS: Graphics = { figures: [], rules: [], dividers: [], dots: [], frames: [] };
 
 const lettersIn = (spans: Span[]): number => sum(spans, (span) => letterCount(span.text));
 
@@ -58,7 +58,14 @@ export async function readPage(source: PDFPageProxy, platform: PdfPlatform): Pro
   });
   const { spans, viewport, vertical } = await readText(source, platform);
   const { width, height, rotation } = viewport;
-  const frame = { number: source.pageNumber, width, height, rotation };
+  const frame = {
+    number: source.pageNumber,
+    position: source.pageNumber,
+    origin: { x: 0, y: 0 },
+    width,
+    height,
+    rotation,
+  };
   if (vertical) return { ...frame, ...NO_GRAPHICS, width: height, height: width, spans };
 
   const page = { ...frame, ...readGraphics(operators, viewport, pdfjs), spans };

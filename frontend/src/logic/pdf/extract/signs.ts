@@ -17,6 +17,8 @@ const TALL_SIGN_FONT = /CMEX|Extension|[tp]xex|MTEX/i;
 /** The signs that a symbol font shows, where the PDF gives only the font's own codes for them. */
 export function readSigns(drawn: string, font: string, face: Face): string {
   if (face !== 'math' && face !== 'dingbat') return drawn;
+  if (/^Symbol/.test(font) && /^[ a-z£³¹Î®]+$/i.test(drawn))
+    return drawn.replace(/\S/g, (code) => SYMBOL.get(code) ?? code);
   if (TALL_SIGN_FONT.test(font)) return LOST_SIGN;
   const text = drawn.replace(/[\uF020-\uF0FF]/g, (glyph) => {
     const code = String.fromCharCode(glyph.charCodeAt(0) - 0xf000);

@@ -1,5 +1,14 @@
 import type { Checkpoint } from '../../common/checkpoint';
-import { type Box, boundsOf, heightOf, intersection, middleOf, mirrored, touches } from '../geometry';
+import {
+  type Box,
+  boundsOf,
+  heightOf,
+  intersection,
+  middleOf,
+  mirrored,
+  shifted,
+  touches,
+} from '../geometry';
 import type { Block, Illustration, Line, Page, Region, TableRow } from '../page';
 import { median, prevailing } from '../statistics';
 import { joinWrapped } from '../text';
@@ -10,7 +19,7 @@ import { type BodyStyle, isAllBold, paragraphsOf } from './paragraphs';
 import { flowsOf } from './readingOrder';
 import type { Grid } from './tables';
 
-type Frame = Pick<Page, 'number' | 'width' | 'height' | 'rotation' | 'mirrored'>;
+type Frame = Pick<Page, 'number' | 'position' | 'origin' | 'width' | 'height' | 'rotation' | 'mirrored'>;
 export type LaidOutPage = Frame & { isSlide: boolean; blocks: Block[] };
 export type Layout = { pages: LaidOutPage[]; body: BodyStyle };
 
@@ -51,7 +60,11 @@ export function regionOf(box: Box, page: Frame, pad: number): Region {
   const { left, top, right, bottom } = page.mirrored ? mirrored(box, page.width) : box;
   const padded = { left: left - pad, top: top - pad, right: right + pad, bottom: bottom + pad };
   const whole = { left: 0, top: 0, right: page.width, bottom: page.height };
-  return { ...intersection(padded, whole), page: page.number, rotation: page.rotation };
+  return {
+    ...shifted(intersection(padded, whole), page.origin.x, page.origin.y),
+    page: page.number,
+    rotation: page.rotation,
+  };
 }
 
 /** After the nearest block above the figure in its column, or else ahead of that column. */

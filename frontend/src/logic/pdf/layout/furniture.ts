@@ -21,7 +21,7 @@ function textKeys(line: Line, page: Page, bodySize: number): string[] {
   const counted = [...text.matchAll(/\d+/g)]
     .slice(1, 5)
     .map(({ 0: digits, index }) =>
-      [text.slice(0, index), Number(digits) - page.number, text.slice(index + digits.length)].join('#'),
+      [text.slice(0, index), Number(digits) - page.position, text.slice(index + digits.length)].join('#'),
     );
   return [text, ...counted];
 }
@@ -43,11 +43,11 @@ function sight(repeats: Repeats, key: string, page: number): Sightings {
 
 export function countRepeats(repeats: Repeats, page: Page, bodySize: number): void {
   for (const line of page.lines.filter((one) => inMargin(one, page))) {
-    for (const key of textKeys(line, page, bodySize)) sight(repeats, key, page.number);
+    for (const key of textKeys(line, page, bodySize)) sight(repeats, key, page.position);
   }
   for (const figure of page.figures.filter(({ identity }) => identity !== '')) {
     const place = placeKey(figure);
-    const seen = sight(repeats, `${place} ${figure.identity}`, page.number);
+    const seen = sight(repeats, `${place} ${figure.identity}`, page.position);
     if (seen.pages > (repeats.get(place)?.pages ?? 0)) repeats.set(place, seen);
   }
 }

@@ -71,7 +71,7 @@ function lineOf(run: Run, page: DrawnPage, pageIsMirrored: boolean, dots: Box[])
 
 /** Turns a page's spans into lines of ordinary text. */
 export function withLines(drawn: DrawnPage): Page {
-  const { spans, dots, dividers, figures, rules, ...frame } = drawn;
+  const { spans, dots, dividers, frames, figures, rules, ...frame } = drawn;
   const isMirrored =
     sum(spans, (span) => rightToLeftCount(span.text)) > sum(spans, (span) => letterCount(span.text)) / 2;
   const turned = <Shape extends Box>(shapes: Shape[]): Shape[] =>

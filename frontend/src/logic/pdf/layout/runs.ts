@@ -6,7 +6,7 @@ export type Run = { spans: Span[]; right: number; baseline: number; size: number
 
 /** In ems. Narrower than the gutter between two columns, and wider than a space. */
 const WIDEST_SPACE = 0.9;
-const WIDEST_JUSTIFIED_SPACE = 3;
+const WIDEST_JUSTIFIED_SPACE = 4.5;
 const WIDEST_BULLET_GAP = 3;
 const ROW_HEIGHT = 4;
 
