@@ -289,6 +289,16 @@ describe('slides', () => {
     ]);
   });
 
+  test('a slide that needs the lecturer beside it gives no card', async () => {
+    const deck = [
+      slide('Humidity', ['• The amount of vapour that air holds']),
+      slide('Humidity', ['• See how the needle moves']),
+      slide('Now let’s measure it', ['• Wet one bulb and swing both']),
+      slide('Dew point', ['• Suppose that a glass of iced tea is left outside']),
+    ];
+    expect((await cardsOf(...deck)).map((card) => card.page)).toEqual([1]);
+  });
+
   test('a listing is shown as a picture, beside what is said of it', async () => {
     const page = slide('Loops', [
       '• The body runs while the test holds',

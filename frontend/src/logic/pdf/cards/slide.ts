@@ -20,6 +20,7 @@ import { CAPTION, CLASSWORK, INSTRUCTION, PARTICULARS } from './vocabulary';
 export type Slide = {
   page: number;
   position: number;
+  area: number;
   title: string;
   paragraphs: Paragraph[];
   others: (Illustration | Table)[];
@@ -78,7 +79,7 @@ function wholeOf(page: LaidOutPage, paragraphs: Paragraph[], others: Block[]): R
 }
 
 export function slideOf(page: LaidOutPage): Slide {
-  const { number, position, height, blocks } = page;
+  const { number, position, width, height, blocks } = page;
   const all = blocks.filter(isParagraph);
   const heading = headingOf(all, height);
   const [title, subtitle] = heading.map((one) => bareHeading(one.text));
@@ -99,6 +100,7 @@ export function slideOf(page: LaidOutPage): Slide {
   return {
     page: number,
     position,
+    area: width * height,
     title: named,
     paragraphs,
     others,

@@ -20,6 +20,13 @@ import { createTableReader } from './tableTopics';
 import { canBeFront, entryIn } from './terms';
 import { bareHeading, type Point, pointOf, qualified, type Topic, topicOf } from './topic';
 import { ASIDE, CLAUSE_WORD, DEPENDENT, GLOSSARY, HOUSEKEEPING, OF_WHOLE_TALK } from './vocabulary';
+import { createWorthTest, isNarrated } from './worth';
+
+/** Both remember the slides before. */
+type Readers = {
+  readTable: ReturnType<typeof createTableReader>;
+  isWorth: ReturnType<typeof createWorthTest>;
+};
 
 /** A top-level point and the points under it. */
 type Group = { head: Paragraph; points: Point[] };
@@ -64,10 +71,11 @@ function ownTopic(
   return topic;
 }
 
-function topicsOn(slide: Slide, title: string, readTable: ReturnType<typeof createTableReader>): Topic[] {
+function topicsOn(slide: Slide, title: string, { readTable, isWorth }: Readers): Topic[] {
   if (slide.whole) {
     const points = groupsOf(slide.paragraphs.filter(isCommentary)).flatMap((group) => group.points);
-    return title === '' ? [] : [{ ...topicOf(title, slide.page), points, pictures: [slide.whole] }];
+    const topic = { ...topicOf(title, slide.page), points, pictures: [slide.whole] };
+    return title !== '' && isWorth(topic, slide) ? [topic] : [];
   }
   const context = GLOSSARY.test(slide.title) ? undefined : title;
   const groups = groupsOf(withoutLabels(slide.paragraphs));
@@ -78,7 +86,7 @@ function topicsOn(slide: Slide, title: string, readTable: ReturnType<typeof crea
   const splits = isCrowded || title === '' || candidates.filter(Boolean).length > 1;
   const own = splits ? candidates.filter((topic) => topic !== null) : [];
 
-  const main = topicOf(title, slide.page, '', 2);
+  const main = topicOf(title, slide.page, '', /\bexample/i.test(title) ? 1 : 2);
   main.points = groups.flatMap((group, index) => (splits && candidates[index] ? [] : group.points));
   const rows = slide.others.flatMap((block) => {
     const topics = block.type === 'table' ? readTable(block, context) : [];
@@ -92,7 +100,7 @@ function topicsOn(slide: Slide, title: string, readTable: ReturnType<typeof crea
     isQuestion(main.points.at(-1)?.text ?? '') &&
     share(main.points, (point) => isQuestion(point.text)) >= 0.5;
   const isThin = words < (own.length + rows.length > 0 ? 10 : 4) && main.pictures.length === 0;
-  return [...(title === '' || isThin || onlyAsks ? [] : [main]), ...own, ...rows];
+  return [...(title === '' || isThin || onlyAsks || !isWorth(main, slide) ? [] : [main]), ...own, ...rows];
 }
 
 /** Where slides share a title, the one subheading above all the rest tells them apart. */
@@ -109,7 +117,7 @@ function withOwnTitle(slide: Slide): Slide {
 /** The topics of a presentation: each slide under its title, and the terms that slides define. */
 export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<Topic[]> {
   const slides = await flatMapPausing(pages, (page) => [slideOf(page)], pause);
-  const readTable = createTableReader(true);
+  const readers = { readTable: createTableReader(true), isWorth: createWorthTest() };
   const onCover = slides[0] && isCover(slides[0]) ? pages[0]!.blocks.filter(isParagraph) : [];
   const talk = onCover
     .filter((one) => canBeFront(one.text) && one.text.length < 60)
@@ -119,6 +127,7 @@ export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<T
     (position === 2 &&
       onCover.some((one) => one.text === title) &&
       paragraphs.every((one) => wordCount(one.text) <= 10)) ||
+    (position <= 3 && /^overview$/i.test(title)) ||
     (position <= 4 &&
       paragraphs.length >= 3 &&
       share(paragraphs, (one) => titles.has(fingerprint(bareHeading(one.text)))) > 0.5);
@@ -126,7 +135,14 @@ export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<T
 
   function topicsOf(slide: Slide, index: number): Topic[] {
     const { title } = slide;
-    if (isCover(slide) || isAgenda(slide) || HOUSEKEEPING.test(title) || isClasswork(slide)) return [];
+    if (
+      isCover(slide) ||
+      isAgenda(slide) ||
+      HOUSEKEEPING.test(title) ||
+      isClasswork(slide) ||
+      isNarrated(slide)
+    )
+      return [];
     const leans = DEPENDENT.test(title) || ASIDE.test(title);
     subject = sectionNamed(slide) ?? (leans || title === '' ? subject : title);
     if (isStepTowards(slide, slides[index + 1])) return [];
@@ -137,7 +153,7 @@ export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<T
     return topicsOn(
       shown,
       leans ? qualified(OF_WHOLE_TALK.test(title) ? talk : subject, shown.title) : shown.title,
-      readTable,
+      readers,
     );
   }
   return flatMapPausing(slides, topicsOf, pause);

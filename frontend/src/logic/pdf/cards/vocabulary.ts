@@ -4,7 +4,7 @@ const whole = (pattern: string): RegExp => new RegExp(`^${pattern}\\s*\\d*[\\s:.
 /** Headings over matter that nobody studies. */
 export const HOUSEKEEPING = whole(
   anyOf(
-    '(?:table of )?contents|(?:lecture |course |chapter )?(?:outline|roadmap)|index|agenda|plan',
+    '(?:table of )?contents|(?:lecture |course |chapter )?(?:content )?(?:outline|roadmap)|index|agenda|plan',
     "today(?:['’]s \\p{L}+)?|(?:plan|topics|goals) for today|(?:last|next|this) (?:time|class|week|lecture)",
     '(?:learning |lecture |chapter |course )?(?:objectives|outcomes)|topics',
     'references?|bibliography|works cited|(?:further|suggested|required) readings?|readings?|see also|external links',
@@ -104,8 +104,8 @@ export const IMPRINT =
 export const CLASSWORK = new RegExp(
   anyOf(
     '(?:^|\\s)(?:exercises?|quiz|poll|demo|ejercicios?|exercices?|übung(?:en)?)(?:$| ?[\\d#:!])',
-    '^(?:(?:in-class |group |class )?activity|discussion questions?|practice|assignments?|lab|practical(?: time| work)?|think|pair|share|vote)(?:$| ?[\\d#:!])',
-    '\\bhomework\\b|^(?:questions|preguntas|q ?& ?a)\\W*$',
+    '^(?:(?:in-class |group |class )?activity|discussion questions?|practice|assignments?|lab|question(?= ?\\d)|practical(?: time| work)?|think|pair|share|vote)(?:$| ?[\\d#:!])',
+    '\\b(?:homework|midterm|marking|deadlines?|syllabus|lab \\d+)\\b|^(?:questions|preguntas|q ?& ?a)\\W*$',
   ),
   'iu',
 );
@@ -113,3 +113,11 @@ export const CLASSWORK = new RegExp(
 /** A task says so in its text too. */
 export const INSTRUCTION =
   /\d+ ?(?:min(?:ute)?|sec(?:ond)?)s?\.?\)|\b(?:discuss|work|talk) (?:with|in) (?:your|a|pairs|groups)\b/i;
+
+/** Words of a speaker who points at what the room can see. */
+export const NARRATION =
+  /\b(?:let['’]?s|let us|we['’]ll|we (?:will|saw|have seen)|you(?: will|['’]ll)|imagine|(?:previous|next|last|this) (?:slide|lecture|week)|this (?:example|code|program|method|class|course))\b|^(?:this|these|here|now|back to)\b/i;
+
+/** The opening of a worked example. */
+export const WALKTHROUGH =
+  /^(?:imagine|suppose|let['’]?s|consider (?:the following|this)|to solve this|in this example)\b/i;
