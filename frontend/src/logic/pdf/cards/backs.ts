@@ -1,9 +1,10 @@
 import { areaOf, touches, union, widthOf } from '../geometry';
 import { MAX_BACK_LENGTH } from '../limits';
 import type { Region } from '../page';
-import { sum } from '../statistics';
+import { share, sum } from '../statistics';
 import { endsWithColon, joinSentences, joinWrapped, LOST_SIGN, sentencesOf } from '../text';
 import type { PdfCard, Point, Topic } from './topic';
+import { NARRATION, WALKTHROUGH } from './vocabulary';
 
 /** What is left over for a further card is not worth one below this length. */
 const SHORTEST_SEQUEL = 50;
@@ -97,7 +98,10 @@ export function cardsOf({ front, page, points, pictures, mostCards }: Topic): Pd
         : undefined;
     const leadsToPicture = picture && part.filter((point) => endsWithColon(point.text)).length <= 1;
     const back = backOf(leadsToPicture ? part : withoutLooseEnd(part));
-    const isRemnant = back.length < (index === 0 ? 1 : SHORTEST_SEQUEL);
+    const isAside =
+      share(part, (point) => NARRATION.test(point.text) || WALKTHROUGH.test(point.text)) > 0.5 &&
+      part.length > 1;
+    const isRemnant = index === 0 ? back === '' : back.length < SHORTEST_SEQUEL || isAside;
     return isRemnant && !picture ? [] : [{ front, back, page: source, picture }];
   });
 }

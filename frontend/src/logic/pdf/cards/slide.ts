@@ -11,6 +11,7 @@ import {
   letterCount,
   looksLikeCode,
   LOST_SIGN,
+  startsLowerCase,
   wordCount,
 } from '../text';
 import { canBeFront } from './terms';
@@ -43,6 +44,12 @@ function headingOf(paragraphs: Paragraph[], height: number): Paragraph[] {
     .filter((one) => isHighUp(one) && isInTitleType(one) && canBeFront(one.text))
     .reduce<Paragraph | null>((best, one) => (!best || one.size > best.size * 1.05 ? one : best), null);
   if (!title || (endsSentence(title.text) && !isQuestion(title.text) && title.top > height * 0.15)) return [];
+  const textSize =
+    prevailing(
+      paragraphs.filter((one) => one !== title),
+      (one) => one.size,
+    ) ?? 0;
+  if (title.size < textSize * 1.05 && !isAllBold(title) && startsLowerCase(title.text)) return [];
   const subtitle = paragraphs.find(
     (one) =>
       one.top > title.top &&

@@ -54,6 +54,12 @@ export function createTableReader(onSlides: boolean): (table: Table, context?: s
 
     return entries.flatMap(({ cells: [first = '', ...others], picture }) => {
       const front = first.replace(/\s*[:：–—-]$/u, '').replace(/\n/g, ' ');
+      // Columns of running text break off in mid-phrase, which cells do not.
+      if (
+        onSlides &&
+        [first, ...others, ...(header?.cells ?? [])].some((cell) => / (?:the|an?|of|and)$/.test(cell))
+      )
+        return [];
       // A year or a symbol is a fair front where the row says what it stands for.
       const isExplained = front !== '' && front.length <= 12 && others.some((cell) => letterCount(cell) > 2);
       if (

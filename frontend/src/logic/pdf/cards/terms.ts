@@ -15,7 +15,7 @@ export function canBeFront(text: string): boolean {
     hasWord &&
     !text.includes(LOST_SIGN) &&
     text.length <= (isQuestion(text) ? 220 : 130) &&
-    !/^(page|slide) \d+|---|[=,;{]$/i.test(text)
+    !/^(page|slide) \d+|---|[=,;{]$|\{ [^}]*$/i.test(text)
   );
 }
 
@@ -42,6 +42,7 @@ export function entryIn({ text, lead, face }: Paragraph, inList = false): Entry 
   if (inList && term === '' && isTerm(boldTerm, 6) && text.startsWith(boldTerm)) {
     return { term: boldTerm, definition: text.slice(boldTerm.length).replace(/^[\s,.]+/, '') };
   }
+  if (/^ = ["']/.test(text.slice(term.length))) return null;
   const isDashed = /^ ?[–—]/.test(text.slice(term.length));
   const isPhrase =
     isTerm(term, isDashed ? 6 : 4) && !CLAUSE_WORD.test(term) && !/[,?]/.test(term.replace(/\(.*\)/, ''));

@@ -84,6 +84,14 @@ export function withFiguresSettled(page: Page, bodySize: number): Page {
     areaOf(figure) > Math.max(pageArea * 0.008, bodySize ** 2 * 18) &&
     Math.min(widthOf(figure), heightOf(figure)) > page.height * 0.04;
 
+  const endsParagraph = (line: Line): boolean =>
+    page.lines.some(
+      (above) =>
+        !isLabel(above) &&
+        above.size === line.size &&
+        above.top < line.top &&
+        touches(above, line, 0, line.size * 0.5),
+    );
   const figures = page.figures
     .filter((figure) => !isBehindText(figure))
     .reduce<Figure[]>((all, figure) => absorb(all, figure, 2, grown), [])
@@ -93,13 +101,17 @@ export function withFiguresSettled(page: Page, bodySize: number): Page {
       const reach = figure.kind === 'drawing' ? bodySize : 0;
       const largest = bodySize * (figure.kind === 'drawing' ? 1.01 : 0.9);
       return page.lines
-        .filter((line) => isLabel(line) && line.size < largest && touches(figure, line, reach))
+        .filter(
+          (line) =>
+            isLabel(line) && line.size < largest && touches(figure, line, reach) && !endsParagraph(line),
+        )
         .reduce(grown, figure);
     });
   const isMinor = (line: Line): boolean =>
     isLabel(line) || line.face === 'math' || line.size <= bodySize * 0.8;
   const lines = page.lines.filter(
-    (line) => !(isMinor(line) && figures.some((figure) => holdsCentreOf(figure, line))),
+    (line) =>
+      !(isMinor(line) && figures.some((figure) => holdsCentreOf(figure, line)) && !endsParagraph(line)),
   );
   return withFormulasPictured({ ...page, lines, figures }, bodySize);
 }
