@@ -8,7 +8,7 @@ import * as make from './fixtures';
 const FILES = {
   glossary: () => make.glossary(make.RIVERS),
   long: () => make.glossary(Array.from({ length: 520 }, (_, n) => [`Cube of ${n}`, `It comes to ${n ** 3}`])),
-  textbook: () => make.textbook(3),
+  textbook: () => make.textbook(7),
   slides: () => make.slides(make.ANIMALS),
   scan: () => make.scan([make.GLACIERS, null]),
   japanese: () => make.japanese('氷河', '雪が固まって流れる氷です。'),
@@ -50,9 +50,9 @@ test('a long table stops at 500 cards and loses no row at a page break', () => {
   );
 });
 
-test('two columns whose paragraphs happen to be level are no table', () => {
+test('two columns whose paragraphs happen to be level are no table, and numbered headings are no running header', () => {
   expect(sides('textbook').map(([front]) => front)).toEqual(
-    [1, 2, 3].flatMap((n) => ['', ' (2)', ' (3)'].map((part) => `Landform number ${n}${part}`)),
+    [1, 2, 3, 4, 5, 6, 7].flatMap((n) => ['', ' (2)', ' (3)'].map((part) => `Landform number ${n}${part}`)),
   );
 });
 

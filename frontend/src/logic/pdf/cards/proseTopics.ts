@@ -1,4 +1,4 @@
-import { type BodyStyle, extended } from '../layout/paragraphs';
+import { type BodyStyle, extended, MAX_PARAGRAPH_LINES } from '../layout/paragraphs';
 import type { Block, Illustration, Paragraph } from '../page';
 import { endsSentence, endsWithColon, joinSentences, sentencesOf, startsLowerCase, wordCount } from '../text';
 import { forEachPausing, type Pause } from '../pausing';
@@ -30,7 +30,10 @@ function acrossBreaks(blocks: Block[], body: BodyStyle): Block[] {
   for (const block of blocks) {
     if (block.type === 'paragraph') {
       const before = joined[open] as Paragraph | undefined;
-      const isBreak = before && (before.page < block.page || block.top <= before.top);
+      const isBreak =
+        before &&
+        before.lineCount < MAX_PARAGRAPH_LINES &&
+        (before.page < block.page || block.top <= before.top);
       const sameStyle = before && Math.abs(before.size - block.size) < 0.3;
       if (isBreak && sameStyle && block.marker === null && startsLowerCase(block.text) && !entryIn(block)) {
         joined[open] = extended(before, block, body);

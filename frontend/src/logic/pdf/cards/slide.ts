@@ -41,7 +41,7 @@ function headingOf(paragraphs: Paragraph[], height: number): Paragraph[] {
   const isInTitleType = ({ face, size, marker }: Paragraph): boolean =>
     (face === 'prose' && marker !== '•') || (face !== 'math' && size > usualSize * 1.3);
   const title = paragraphs
-    .filter((one) => isHighUp(one) && isInTitleType(one) && canBeFront(one.text))
+    .filter((one) => isHighUp(one) && isInTitleType(one) && canBeFront(one.text) && !looksLikeCode(one.text))
     .reduce<Paragraph | null>((best, one) => (!best || one.size > best.size * 1.05 ? one : best), null);
   if (!title || (endsSentence(title.text) && !isQuestion(title.text) && title.top > height * 0.15)) return [];
   const textSize =
@@ -70,7 +70,10 @@ const isCode = ({ face, text, marker }: Paragraph): boolean =>
 
 /** What still reads as text beside a picture of the whole slide. */
 export const isCommentary = (one: Paragraph): boolean =>
-  one.face === 'prose' && !isCode(one) && (one.marker !== null || wordCount(one.text) >= 6);
+  one.face === 'prose' &&
+  !isCode(one) &&
+  !/[\^_]/.test(one.text) &&
+  (one.marker !== null || wordCount(one.text) >= 6);
 
 /** A listing needs its indents, and a derivation needs each formula in its place. */
 function wholeOf(page: LaidOutPage, paragraphs: Paragraph[], others: Block[]): Region | undefined {
@@ -153,7 +156,10 @@ export function withoutLabels(paragraphs: Paragraph[]): Paragraph[] {
 }
 
 export const isClasswork = ({ title, paragraphs }: Slide): boolean =>
-  CLASSWORK.test(title) || INSTRUCTION.test(paragraphs[0]?.text ?? '');
+  CLASSWORK.test(title) ||
+  (paragraphs.some((one) => isQuestion(one.text)) &&
+    paragraphs.filter((one) => /^[A-D][.)] /.test(one.text)).length >= 3) ||
+  INSTRUCTION.test(paragraphs[0]?.text ?? '');
 
 export const isCover = ({ position, paragraphs }: Slide): boolean =>
   position === 1 &&

@@ -78,7 +78,8 @@ export function withoutFurniture(page: Page, repeats: Repeats, bodySize: number,
       return standsApart(line) || seenOn(line) > 1 || /^page \d/i.test(line.text);
     const isTitle = line.top < page.height / 2 && line.size > bodySize && line.size >= largest * 0.95;
     // A title may last for some slides. One that is on nearly all of them is the course's name.
-    if (isTitle) return seenOn(line) >= Math.max(6, pageCount * 0.7);
+    if (isTitle)
+      return (repeats.get(textKeys(line, page, bodySize)[0]!)?.pages ?? 0) >= Math.max(6, pageCount * 0.7);
     const isSmall = line.size < bodySize * 0.9;
     const atEdge = line.bottom < page.height * 0.08 || line.top > page.height * 0.92;
     if (isSmall || (atEdge && standsApart(line))) return seenOn(line) >= 2;

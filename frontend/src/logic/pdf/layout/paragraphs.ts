@@ -22,6 +22,9 @@ export type BodyStyle = {
   words: Set<string>;
 };
 
+/** Each line joined on copies the paragraph, so an endless one would take quadratic time. */
+export const MAX_PARAGRAPH_LINES = 100;
+
 const ENTRY = /^[^\s:：.,][^:：.,]{0,40}?(?: [-–—=] |: |：)\S/u;
 
 export const isAllBold = (line: Line): boolean => line.lead === line.text;
@@ -50,6 +53,7 @@ const startsEntry = (line: Line): boolean => ENTRY.test(line.text) || (line.lead
 
 /** Whether the line goes on from the one above it, in a column that ends at `margin`. */
 function wrapsOnto(paragraph: Paragraph, above: Line, line: Line, margin: number, body: BodyStyle): boolean {
+  if (paragraph.lineCount >= MAX_PARAGRAPH_LINES) return false;
   const { size } = line;
   const isOpen = !endsSentence(above.text) && !endsWithColon(above.text);
   const isFull = above.right + firstWordWidth(line) + size > margin && wordCount(above.text) >= 3;
