@@ -119,7 +119,7 @@ describe('replies', () => {
     ['another language', summary('Cow stomachs', 'Las vacas fermentan hierba.')],
     ['a back that repeats the front', summary('The rumen', 'The rumen.')],
     ['a number as the front', summary('4', FACT)],
-    ['a front about something else', summary('Quiz', FACT)],
+    ['a front about something else', summary('Sentiment analysis', FACT)],
   ])('%s gives no summary', (_name, reply) => {
     expect(summaryCards(reply, PASSAGE)).toEqual([]);
   });

@@ -4,6 +4,8 @@ import { DENSE_SCRIPT, folded, QUESTION_END, sentencesOf, tidy } from './text';
 
 /** The share of each summary sentence that has to be found in the passage. */
 const MIN_SUPPORT = 0.7;
+/** The same for a front, which has more words of its own. */
+const MIN_FRONT_SUPPORT = 0.6;
 /** A question that shares less than this with its answer asks about something else. */
 const MIN_OVERLAP = 0.25;
 /** A front that holds more of its back than this leaves nothing to recall. */
@@ -46,7 +48,7 @@ function cardIfFit(front: string, back: string, passage: string): DraftCard[] {
     /\p{L}/u.test(front) &&
     front.length < MAX_FRONT &&
     back !== '' &&
-    shareFound(front, passage) > 0 &&
+    shareFound(front, passage) >= MIN_FRONT_SUPPORT &&
     !inventsNumber(front, passage) &&
     shareFound(back, front) <= MAX_GIVEAWAY;
   return fit ? [{ front: tidy(front), back: tidy(back), aiGenerated: true }] : [];
