@@ -27,10 +27,23 @@ test.describe(() => {
       await expect.poll(async () => Math.round(rest - (await rising.boundingBox()).y)).toBe(distance);
     }
     await expect(rising).not.toContainText('water');
-    await page.mouse.move(220, 311, { steps: 20 });
+    // Resting first makes it no flick, however fast it moved.
+    await page.waitForTimeout(400);
     await page.mouse.up();
     await expect(page.getByTestId('stage-window')).toHaveCount(0);
     await expect(phone.cow).toBeVisible();
+  });
+
+  test('a swipe that slows to a stop moves on, also during a flip', async ({ phone, page }) => {
+    await phone.startBreak();
+    for (const counter of ['2/5', '3/5', '4/5']) {
+      await page.mouse.click(180, 420);
+      await page.mouse.down();
+      for (const y of [320, 240, 170, 120, 85, 65, 55, 51, 50]) await page.mouse.move(180, y);
+      await page.mouse.up();
+      await expect(phone.currentPage).toContainText(counter);
+      await phone.settle();
+    }
   });
 
   test('a card flips, is rated, can be gone back to, and its progress survives a reload', async ({
@@ -142,6 +155,21 @@ test('long text scrolls to its end, and only then does a swipe move on', async (
   }
   await expect(phone.front).toHaveText('short');
   expect(lowestEnd).toBeLessThan(480);
+});
+
+test('text that only just fits costs no swipe', async ({ phone, page }) => {
+  await phone.setUp();
+  await phone.paste(`${PASSAGE.slice(0, 500)}\tlong\nshort\tanswer`);
+  await phone.startBreak();
+  const bottomOf = async (part) => part.boundingBox().then(({ y, height }) => y + height);
+  await page.setViewportSize({ width: 360, height: 520 });
+  await phone.settle();
+  const hidden = (await bottomOf(phone.front)) - (await bottomOf(phone.currentPage.getByTestId('card')));
+  expect(hidden).toBeGreaterThan(0);
+  await page.setViewportSize({ width: 360, height: Math.round(520 + hidden + 16) });
+  await phone.settle();
+  await phone.swipe();
+  await expect(phone.front).toHaveText('short');
 });
 
 test('with no cards the cow asks for a deck, and a tap opens the app', async ({ phone }) => {

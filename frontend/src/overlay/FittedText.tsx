@@ -19,6 +19,7 @@ const SIZES = [
 const SCROLL_STARTS_AT = SWIPE_STARTS_AT / 2;
 const NEVER = 100_000;
 const COAST_SECONDS = 0.2;
+const BOTTOM_PADDING = 20;
 /** Chinese and Japanese may break anywhere, so they have no long words. */
 const WORD_BREAK = /[\s\-\u3000-\u9fff]/;
 
@@ -39,8 +40,10 @@ export default function FittedText({ rig, text, children }: Props): ReactElement
   const [offset] = useState(() => new Animated.Value(0));
   const closeGloss = useGloss().close;
 
-  const overflow = windowHeight > 0 ? Math.max(0, Math.floor(content.height - windowHeight)) : 0;
-  if (overflow > 0 && content.size === size && size < SIZES.length - 1) setSize(size + 1);
+  const excess = windowHeight > 0 ? Math.max(0, Math.floor(content.height - windowHeight)) : 0;
+  if (excess > 0 && content.size === size && size < SIZES.length - 1) setSize(size + 1);
+  // Bringing blank padding into view is not worth a swipe.
+  const overflow = excess > BOTTOM_PADDING ? excess : 0;
 
   const scroll = useMemo(() => {
     const after = (distance: number): number => Math.min(overflow, Math.max(0, scrolled - distance));
@@ -82,7 +85,7 @@ export default function FittedText({ rig, text, children }: Props): ReactElement
       <View
         collapsable={false}
         onLayout={(event) => setWindowHeight(event.nativeEvent.layout.height)}
-        style={[styles.window, overflow === 0 && styles.centred]}
+        style={[styles.window, excess === 0 && styles.centred]}
       >
         <Animated.View
           onLayout={(event) => setContent({ height: event.nativeEvent.layout.height, size })}
@@ -110,7 +113,7 @@ const styles = StyleSheet.create({
     right: 0,
     paddingHorizontal: 18,
     paddingTop: 4,
-    paddingBottom: 20,
+    paddingBottom: BOTTOM_PADDING,
   },
   thumb: {
     position: 'absolute',

@@ -7,10 +7,17 @@ import type { Rig } from './rig';
 type Props = { rig: Rig; surface: Surface; children?: ReactNode };
 
 export const SWIPE_STARTS_AT = 10;
+/** A browser reports the speed of the last move, however long the pointer has rested since. */
+const AT_REST_AFTER_MS = 200;
 
 // Absolute positions keep the card under the finger from its first contact; a translation starts at the threshold.
 function panOn(surface: Surface, { pager, guarded, setDragged }: Rig): PanGesture {
   let velocity: number | null = null;
+  let movedAt = 0;
+  function move({ absoluteY }: { absoluteY: number }): void {
+    guarded(() => pager.drag(surface, absoluteY));
+    movedAt = performance.now();
+  }
   return Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
@@ -20,10 +27,10 @@ function panOn(surface: Surface, { pager, guarded, setDragged }: Rig): PanGestur
       setDragged(false);
       guarded(() => pager.touch(surface, absoluteY));
     })
-    .onStart(({ absoluteY }) => guarded(() => pager.drag(surface, absoluteY)))
-    .onUpdate(({ absoluteY }) => guarded(() => pager.drag(surface, absoluteY)))
+    .onStart(move)
+    .onUpdate(move)
     .onEnd(({ velocityY }, lifted) => {
-      velocity = lifted ? velocityY : null;
+      if (lifted) velocity = performance.now() - movedAt < AT_REST_AFTER_MS ? velocityY : 0;
       setDragged(true);
     })
     .onFinalize(() => guarded(() => pager.release(surface, velocity)));

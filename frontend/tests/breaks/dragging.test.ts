@@ -5,7 +5,7 @@ test.each([
   ['a long drag', -300, 0, 'A1'],
   ['a flick', -60, -900, 'A1'],
   ['a short drag', -60, 0, null],
-  ['a long drag flicked back', -300, 900, null],
+  ['a long drag that slows down, and so reads as moving backward', -300, 900, 'A1'],
   ['a drag that the system cancels', -300, null, null],
   ['a drag downward', 300, 900, null],
 ])('%s on the catcher', async (_name, distance, velocity, front) => {
@@ -15,6 +15,17 @@ test.each([
   expect(app.front()).toBe(front);
   expect(app.phone.state.layout.stage.shown).toBe(front !== null);
   expect(app.motion.at).toBe(front ? 1 : 0);
+});
+
+test.each([
+  ['is flicked back', [100, 200], null],
+  ['began by going the other way', [790, 300], 'A1'],
+])('a long drag that %s', async (_name, path, front) => {
+  const app = await startWholePhone();
+  app.pager.touch('catcher', 500);
+  for (const y of path) app.pager.drag('catcher', y);
+  app.pager.release('catcher', 900);
+  expect(app.front()).toBe(front);
 });
 
 test('the card moves with the finger, with no database call after it comes down', async () => {

@@ -26,7 +26,8 @@ const FLICK_DISTANCE = 30;
 /** How much of the finger's movement the card follows where a swipe leads nowhere. */
 const RESISTANCE = 0.15;
 
-type Finger = { surface: Surface; startY: number; distance: number; from: number | null };
+/** `reach` is the furthest that it has been from `startY`, on the side where it is now. */
+type Finger = { surface: Surface; startY: number; distance: number; reach: number; from: number | null };
 
 function restingPosition({ current, departing, next }: OverlayView): number {
   if (departing) return departing.slide.n + departing.direction;
@@ -79,12 +80,14 @@ export function createPager(overlay: OverlayControls, motion: Motion, onCommit: 
       // Said first, since the loop's answer may change what there is to hold.
       overlay.send({ type: 'finger', down: true });
       if (surface === 'cow') overlay.send({ type: 'cowPressed' });
-      finger = { surface, startY: y, distance: 0, from: null };
+      finger = { surface, startY: y, distance: 0, reach: 0, from: null };
     },
     drag(surface, y) {
       if (finger?.surface !== surface) return;
       const view = overlay.view.get();
-      const distance = (finger.distance = y - finger.startY);
+      const distance = y - finger.startY;
+      finger.reach = Math.max(Math.abs(distance), distance * finger.distance > 0 ? finger.reach : 0);
+      finger.distance = distance;
       const isFree = leadsSomewhere(distance);
       if (finger.from === null) {
         if (!view.current && !isFree) return;
@@ -97,11 +100,11 @@ export function createPager(overlay: OverlayControls, motion: Motion, onCommit: 
     },
     release(surface, velocity) {
       if (finger?.surface !== surface) return;
-      const { distance, from } = finger;
+      const lifted = finger;
       finger = null;
-      if (from !== null) {
-        if (commits(distance, velocity, overlay.view.get().screen.height))
-          swipe(distance < 0 ? 'swipeUp' : 'swipeDown');
+      if (lifted.from !== null) {
+        if (commits(lifted, velocity, overlay.view.get().screen.height))
+          swipe(lifted.distance < 0 ? 'swipeUp' : 'swipeDown');
         comeToRest();
       } else if (surface === 'catcher') {
         overlay.stepAside();
@@ -111,10 +114,11 @@ export function createPager(overlay: OverlayControls, motion: Motion, onCommit: 
   };
 }
 
-function commits(distance: number, velocity: number | null, height: number): boolean {
+function commits({ distance, reach }: Finger, velocity: number | null, height: number): boolean {
   if (velocity === null) return false;
   const speedOnward = velocity * Math.sign(distance);
   if (speedOnward >= FLICK_SPEED) return Math.abs(distance) >= FLICK_DISTANCE;
-  // A flick the other way takes a long drag back.
-  return speedOnward > -FLICK_SPEED && Math.abs(distance) >= height * COMMIT_SHARE;
+  // The speed is a fitted curve's, which points backward after a swipe that merely slows down.
+  const isFlickedBack = speedOnward <= -FLICK_SPEED && reach - Math.abs(distance) >= FLICK_DISTANCE;
+  return !isFlickedBack && Math.abs(distance) >= height * COMMIT_SHARE;
 }
