@@ -32,6 +32,12 @@ test('a break with a card done stays due when the interval is raised', async () 
   expect(report).toMatchObject({ status: 'cowShown', cow: 'cow' });
 });
 
+test('a break stays due when the interval was raised during its sitting', async () => {
+  const player = await withCowWaiting();
+  await player.play(['swipe'], ['set', { intervalMin: 30 }], ['close'], ['kill']);
+  expect(await after(player, ['set', { breakSize: 5 }])).toMatchObject({ status: 'cowShown', moos: 1 });
+});
+
 test('a break that falls due again after the interval was raised moos again', async () => {
   const player = await withCowWaiting();
   expect(await after(player, ['set', { intervalMin: 10 }], ['wait', 300])).toMatchObject({

@@ -48,7 +48,7 @@ export function step(before: BreakState, event: BreakEvent, at: Moment): Step {
 
   let state = move.state;
   if (!isCowVisible(state)) state = withoutUpcoming(putOff({ ...state, fingerDown: false }));
-  state = comparedWithInterval(state);
+  state = dueIfReached(state);
   if (isRunning(before.phase) && !isRunning(state.phase)) effects.push({ type: 'flushReviews' });
   if (!isCowVisible(state)) return { state, effects };
 
@@ -67,15 +67,18 @@ export function step(before: BreakState, event: BreakEvent, at: Moment): Step {
   return { state, effects };
 }
 
-function comparedWithInterval(state: BreakState): BreakState {
-  const { phase } = state;
-  const isReached = state.countedMs >= intervalMs(state.settings);
-  if (phase.status === 'counting' && isReached) {
-    const due = { mooed: false, closedAt: null, startedAt: null };
-    return { ...state, phase: { status: 'cowShown', due, done: 0, pressedAt: null } };
-  }
-  const isEarlyAgain = phase.status === 'cowShown' && phase.done === 0 && !isReached;
-  return isEarlyAgain ? withoutUpcoming({ ...state, phase: { status: 'counting' } }) : state;
+function dueIfReached(state: BreakState): BreakState {
+  if (state.phase.status !== 'counting' || state.countedMs < intervalMs(state.settings)) return state;
+  const due = { mooed: false, closedAt: null, startedAt: null };
+  return { ...state, phase: { status: 'cowShown', due, done: 0, pressedAt: null } };
+}
+
+/** Only a raise made while the cow waits sends it away; one made in a sitting applies to the next break. */
+function withSettings(state: BreakState, settings: Settings): BreakState {
+  const { phase, countedMs } = state;
+  const isRaisedPastCounter = intervalMs(settings) > Math.max(countedMs, intervalMs(state.settings));
+  const isEarlyAgain = isRaisedPastCounter && phase.status === 'cowShown' && phase.done === 0;
+  return { ...state, settings, phase: isEarlyAgain ? { status: 'counting' } : phase };
 }
 
 type Reaction = Move & { opensApp?: boolean };
@@ -88,30 +91,31 @@ function react(state: BreakState, event: BreakEvent, at: Moment): Reaction {
   return isRunning(phase) ? inSitting(state, phase, event, at) : whileWaiting(state, phase, event, at);
 }
 
+const around = (state: BreakState, changes: Partial<Surroundings>): BreakState => ({
+  ...state,
+  surroundings: { ...state.surroundings, ...changes },
+});
+
 /** Handles the events that mean the same in every status; null for the others. */
 function takeNews(state: BreakState, event: BreakEvent): BreakState | null {
-  const around = (changes: Partial<Surroundings>): BreakState => ({
-    ...state,
-    surroundings: { ...state.surroundings, ...changes },
-  });
   switch (event.type) {
     case 'appChanged':
       if (event.packageId === state.surroundings.packageId) return state;
-      return putOff(around({ packageId: event.packageId, screen: 'other', overlayBroken: false }));
+      return putOff(around(state, { packageId: event.packageId, screen: 'other', overlayBroken: false }));
     case 'screenKind':
-      return around({ screen: event.kind });
+      return around(state, { screen: event.kind });
     case 'keyboard':
-      return around({ keyboardUp: event.up });
+      return around(state, { keyboardUp: event.up });
     case 'display':
-      return around({ displayUsable: event.usable });
+      return around(state, { displayUsable: event.usable });
     case 'permissions':
-      return around({ permitted: event.overlay && event.accessibility, overlayBroken: false });
+      return around(state, { permitted: event.overlay && event.accessibility, overlayBroken: false });
     case 'overlayLost':
-      return putOff({ ...around('error' in event ? { overlayBroken: true } : {}), fingerDown: false });
+      return putOff({ ...around(state, 'error' in event ? { overlayBroken: true } : {}), fingerDown: false });
     case 'finger':
       return { ...state, fingerDown: event.down };
     case 'settingsChanged':
-      return { ...state, settings: event.settings };
+      return withSettings(state, event.settings);
     case 'counterReset':
       return finish(state);
     case 'libraryChanged': {

@@ -5,7 +5,7 @@ import { pickTwo, type StudyStore } from '../scheduling/pick';
 import type { Settings } from '../settings/settings';
 import { step, type BreakEvent, type Effect } from './engine';
 import { PermissionRevoked, type Clock, type ForegroundWatcher, type OverlayHost } from './ports';
-import { progressOf, restore, sameStage, type Progress } from './progress';
+import { differs, progressOf, restore, type Progress } from './progress';
 import { asSlide, sceneOf, type Scene } from './scene';
 import { isCounting, isCowVisible, isEligible, type BreakState } from './state';
 
@@ -95,15 +95,13 @@ export function startBreakLoop(parts: LoopParts): BreakLoop {
 
   function keepProgress(): void {
     const latest = progressOf(state);
-    const differs = (other: Progress, seconds: number): boolean =>
-      !sameStage(latest, other) || Math.abs(latest.accumulatedSec - other.accumulatedSec) >= seconds;
-    if (differs(saved, isCounting(state) ? SAVE_EVERY_SEC : 1)) {
+    if (differs(latest, saved, isCounting(state) ? SAVE_EVERY_SEC : 1)) {
       saved = latest;
       parts
         .saveProgress(latest)
         .catch((error) => reportProblem('The time to the next break could not be saved.', error));
     }
-    if (differs(progress.get(), 1)) progress.set(latest);
+    if (differs(latest, progress.get(), 1)) progress.set(latest);
   }
 
   function applySettings(latest: Settings): void {

@@ -29,8 +29,12 @@ export function progressOf({ phase, countedMs }: BreakState): Progress {
   return { status: phase.status, accumulatedSec, cardsShown, mooed, startedAt };
 }
 
-export const sameStage = (a: Progress, b: Progress): boolean =>
-  a.status === b.status && a.cardsShown === b.cardsShown && a.mooed === b.mooed;
+/** Whether the break has moved on, or the counter has by at least `seconds`. */
+export const differs = (a: Progress, b: Progress, seconds: number): boolean =>
+  a.status !== b.status ||
+  a.cardsShown !== b.cardsShown ||
+  a.mooed !== b.mooed ||
+  Math.abs(a.accumulatedSec - b.accumulatedSec) >= seconds;
 
 /** The state of a process that has just started. A break that was running is put off. */
 export function restore(saved: Progress, settings: Settings, decks: Deck[], uptime: number): BreakState {
