@@ -17,8 +17,8 @@ export type Report = {
   reviews: Record<string, { shown: number; ease: number; dueIn: number }>;
 };
 
-// Nothing but the refresh of the next card waits on storage while time passes, and that is rarer than this.
-const TICKS_BETWEEN_SETTLING = 10;
+// Only the refresh of the next card waits on storage while time passes, and no step can see an older one.
+const STORAGE_ANSWERS_IN_LAST_SEC = 60;
 
 /** Plays scenario steps through the real loop and real SQLite. */
 export class Player {
@@ -97,10 +97,10 @@ export class Player {
 
   private async wait(seconds: number): Promise<void> {
     let left = seconds;
-    for (let ticks = 1; left > 0 && this.phone.ticking; ticks += 1, left -= 1) {
+    for (; left > 0 && this.phone.ticking; left -= 1) {
       this.phone.pass(Math.min(1, left) * 1000);
       this.phone.see({ type: 'tick' });
-      if (ticks % TICKS_BETWEEN_SETTLING === 0) await settle();
+      if (left <= STORAGE_ANSWERS_IN_LAST_SEC) await settle();
     }
     this.phone.pass(Math.max(0, left) * 1000);
   }
