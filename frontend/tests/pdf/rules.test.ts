@@ -229,6 +229,23 @@ describe('terms, questions and tables', () => {
     ]);
   });
 
+  test('a justified line is whole again, and an evenly spaced header stays in its cells', async () => {
+    const spread = (words, baseline, style = {}) =>
+      words.map((word, index) => span(word, 50 + index * 45, baseline, style));
+    const prose = under(
+      'Soil',
+      ...spread(['Plants', 'spread', 'widely'], 175),
+      span('through it and hold it.', 50, 187),
+    );
+    expect(await sidesOf(prose)).toEqual([['Soil', 'Plants spread widely through it and hold it.']]);
+    const table = [
+      ...spread(['Symbol', 'Called', 'Number'], 175, BOLD),
+      ...spread(['He', 'Helium', '2'], 195),
+      ...spread(['Ne', 'Neon', '10'], 215),
+    ];
+    expect((await sidesOf(sheet(table)))[0]).toEqual(['He', 'Called: Helium\nNumber: 2']);
+  });
+
   test('a table of contents gives nothing', async () => {
     const spans = [
       ...column(['Rivers', 'Lakes', 'Seas'], 50, 175, {}, 20),

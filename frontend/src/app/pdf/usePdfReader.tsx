@@ -77,6 +77,7 @@ export function usePdfReader(onOpened: (pdf: OpenedPdf) => void): PdfReaderState
       );
     });
 
+    await checkpoint(1, 1);
     const cards = draftCardsOf(reading, (picture) => fromBase64(pictures[picture]!));
     const pictureOf = new Map(cards.map((card, index) => [card, reading.cards[index]!.picture]));
     const pictureUri = (card: DraftCard): string | undefined => {

@@ -112,6 +112,7 @@ export async function readPdf(
     const layout = await layOut(pages, (done, total) => listener.progress({ step: 'cards', done, total }));
     const made = await makeCards(layout, () => listener.progress({ step: 'cards', done: 1, total: 1 }));
     const cards = await withPictures(made.cards, document, platform, listener);
+    await listener.progress({ step: 'cards', done: 1, total: 1 });
     const passages = passagesOf(layout.pages);
     const sample = passages
       .slice(0, 20)

@@ -23,6 +23,8 @@ type Frame = Pick<Page, 'number' | 'position' | 'origin' | 'width' | 'height' | 
 export type LaidOutPage = Frame & { isSlide: boolean; blocks: Block[] };
 export type Layout = { pages: LaidOutPage[]; body: BodyStyle };
 
+const SAMPLED_PAGES = 50;
+
 function collectWords(words: Set<string>, { lines }: Page): void {
   for (const { text } of lines) {
     // The first and the last may be halves of a word.
@@ -31,11 +33,13 @@ function collectWords(words: Set<string>, { lines }: Page): void {
   }
 }
 
-function bodyStyleOf(pages: Page[]): BodyStyle {
+function bodyStyleOf(all: Page[]): BodyStyle {
+  const step = Math.ceil(all.length / SAMPLED_PAGES);
+  const pages = all.filter((_, index) => index % step === 0);
   const lines = pages.flatMap((page) => page.lines);
   const size = prevailing(lines, (line) => Math.round(line.size * 4) / 4) ?? 10;
   const isRunning = (line: Line): boolean => Math.abs(line.size - size) < 0.3 && line.text.length > 45;
-  const leadings = pages.slice(0, 50).flatMap((page) => {
+  const leadings = pages.flatMap((page) => {
     const running = page.lines.filter(isRunning);
     return running.flatMap((line, index) => {
       const below = running

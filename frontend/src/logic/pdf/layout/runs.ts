@@ -1,5 +1,6 @@
 import { type Box, touches } from '../geometry';
 import type { Span } from '../page';
+import { startsLowerCase } from '../text';
 
 /** Spans that follow each other closely on one baseline, from left to right. */
 export type Run = { spans: Span[]; right: number; baseline: number; size: number };
@@ -76,6 +77,8 @@ function withJustifiedLinesWhole(runs: Run[]): Run[] {
     const isSpace = row.map(
       (run, index) =>
         gapBefore(index) < run.size * WIDEST_JUSTIFIED_SPACE &&
+        // A table's header can be evenly spaced too, but its words have capitals.
+        row.slice(index - 1, index + 2).some((word) => startsLowerCase(word.spans[0]!.text)) &&
         [index - 1, index + 1].some(
           (other) => Math.abs(gapBefore(other) - gapBefore(index)) < run.size * 0.03,
         ),
