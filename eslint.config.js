@@ -54,6 +54,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['frontend/tests/**'], rules: { 'import/no-named-as-default-member': 'off' } },
   { files: ['frontend/src/app/Navigator.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     name: 'logic runs under Node as it is',

@@ -77,7 +77,15 @@ test('a view that throws removes the overlay until the app is opened again', asy
   expect(app.phone.state.layout.cow.shown).toBe(true);
 });
 
-test('a window that the system refuses is reported, and ends nothing', async () => {
+test('a window that Android refuses is reported, and not asked for again', async () => {
+  const app = await startWholePhone();
+  app.phone.emit({ type: 'windowsRemoved', refusal: 'BadTokenException' });
+  await settle(app.tick());
+  expect(problemOf(app)).toMatch(/could not be shown.*BadToken/);
+  expect(app.phone.state).toMatchObject({ layout: null, orders: { ticking: false } });
+});
+
+test('a call to the device that throws is reported, and ends nothing', async () => {
   const app = await startWholePhone({ countedSec: 299 });
   jest.spyOn(app.phone.device, 'placeWindows').mockImplementation(() => {
     throw new Error('bad token');

@@ -5,7 +5,8 @@ import OverlaySurface from '../../src/overlay/OverlaySurface';
 import { createRig } from '../../src/overlay/rig';
 import { settle, startWholePhone } from '../breaks/wholePhone';
 
-const wait = (ms = 0) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
+// Long enough for any one animation to end.
+const wait = () => act(() => new Promise((resolve) => setTimeout(resolve, 500)));
 
 async function showSurfaces(app, pictures = { uri: async (path) => `file:///${path}` }) {
   const rig = createRig(app.overlay, app.storage.reportProblem);
@@ -41,8 +42,6 @@ async function withPictureCard() {
   return app;
 }
 
-afterEach(() => wait(400));
-
 test('a screen reader can start a break, flip, rate, move on and close', async () => {
   const app = await startWholePhone();
   await app.storage.settings.update({ mode: 'silent' });
@@ -53,7 +52,7 @@ test('a screen reader can start a break, flip, rate, move on and close', async (
   expect(screen.queryByText('answer', { includeHiddenElements: true })).toBeNull();
 
   await perform(screen.getByText('A1'), 'Flip the card');
-  while (!screen.queryByText('answer')) await wait(50);
+  while (!screen.queryByText('answer')) await wait();
   await perform(screen.getByText('answer'), 'Knew it');
   await perform(screen.getByText('answer'), 'Next card');
   await perform(screen.getByText('A2'), 'Close the break');

@@ -93,7 +93,7 @@ export function createOverlayHost(device: Device): OverlayHost & OverlayControls
       snapshot = event.snapshot;
       update({ screen: snapshot.screen });
     } else if (event.type === 'windowsRemoved') {
-      events.emit({ type: 'overlayLost' });
+      events.emit({ type: 'overlayLost', ...(event.refusal && { error: new Error(event.refusal) }) });
     } else if (event.type === 'tick') {
       const { mooing, departing } = view.get();
       if (mooing && device.uptimeMs() >= until.moo) update({ mooing: false });

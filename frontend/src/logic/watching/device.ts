@@ -64,8 +64,8 @@ export type DeviceEvent =
       deltaY: number | null;
       itemIndex: number | null;
     }
-  /** The watchdog took every window away. */
-  | { type: 'windowsRemoved' };
+  /** Every window has been taken away: by the watchdog, or because Android refused one, for the reason given. */
+  | { type: 'windowsRemoved'; refusal: string | null };
 
 export type WatchOrders = {
   /** Until this is true the service looks at nothing. */
