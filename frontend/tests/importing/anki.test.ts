@@ -23,6 +23,18 @@ async function importNotes(notes: Note[], noteType?: NoteType, media: Record<str
   return importFile(bytes, 'deck.apkg');
 }
 
+test('no carriage return, byte order mark or link tag reaches a card', async () => {
+  const fields = ['\ufeffsol\r\n', '<a href="x">sun</a>\r\n<pre>one\r\n\ufefftwo\r</pre>'];
+  expect(sides(await importNotes([{ fields }])).join()).toMatch(/^sol => sun\none\n ?two$/);
+});
+
+test('a field left unfinished does not spoil the next', () => {
+  for (const broken of ['<div hidden><b>x', '<script>x', '<a href="x', '<!-- x', 'x &am']) {
+    readHtml(broken);
+    expect(readHtml('<i>one</i><br>two').text).toBe('one\ntwo');
+  }
+});
+
 describe('packages', () => {
   test('a current export, written by Anki itself', async () => {
     const result = await importFile(SHAPES, 'export.apkg');

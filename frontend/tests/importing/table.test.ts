@@ -6,7 +6,7 @@ import { readFile } from '../../src/logic/importing/readFile';
 import { columnsOf } from '../../src/logic/importing/table/columns';
 import { tableCards } from '../../src/logic/importing/table/tableCards';
 import { openNodeSqliteBytes } from '../../tools/nodeSqlite';
-import { importFile, sides } from './helpers';
+import { importFile, importPaste, sides } from './helpers';
 
 const CARDS = ['niño => child, kid', 'café => coffee; café', 'sí => yes'];
 const CSV = 'Front,Back\nniño,"child, kid"\ncafé,coffee; café\nsí,yes\n';
@@ -50,6 +50,21 @@ describe('the same sheet, as people save it', () => {
     ['languages as headings', `Spanish,English\n${ROWS}`],
     ['an unknown heading beside a known one', `Lemma,Translation\n${ROWS}`],
     ['numbered rows', '1,niño,"child, kid"\n2,café,coffee; café\n3,sí,yes'],
+    ['capitalised headings that we do not know', `Szó,Jelentés\n${ROWS}`],
+    [
+      'an id beside each side',
+      'word_id,word,answer_id,answer\n4,niño,9,"child, kid"\n2,café,3,coffee; café\n7,sí,1,yes',
+    ],
+    ['ids with a prefix', 'w1,niño,"child, kid"\nw2,café,coffee; café\nw3,sí,yes'],
+    ['a deck name in every row', ROWS.replace(/^(?=.)/gm, 'Unit one,')],
+    ['the languages in every row', ROWS.replace(/^(?=.)/gm, 'Spanish,English,')],
+    [
+      'a form with times',
+      `When,Yours,Ours\n${ROWS.replace(/^(?=.)/gm, (_, at) => `2024-05-01 10:${10 + at},`)}`,
+    ],
+    ['phonetics between the sides', TSV.replace(/\t/g, (_, at) => `\t/${'o'.repeat(at)}/\t`)],
+    ['a header below Anki’s lines', `#separator:comma\n${CSV}`],
+    ['a paragraph to each card', TSV.replace(/\n/g, '\n\n').replace(/\t/g, '\n')],
     ['a stray NUL', CSV.replace('sí', 's\0í')],
   ])('%s', async (_, content) => {
     const result = await importFile(content);
@@ -112,6 +127,31 @@ test.each([
     ['水 => water // 水を飲む。'],
   ],
   ['readings with no header', '水\tみず\twater\n山\tshān\tmountain', ['水 => water', '山 => mountain']],
+  ['years as fronts', '1215,Charter,England\n1492,Voyage,Spain', ['1215 => Charter', '1492 => Voyage']],
+  [
+    'a first card above numbers',
+    'Sky,blue\nLegs,4\nDays,7\nToes,10',
+    ['Sky => blue', 'Legs => 4', 'Days => 7', 'Toes => 10'],
+  ],
+  ['an old Anki export', '<b>ir</b>\tvoy<br>vas\nser\tsoy [sound:a.mp3]', ['ir => voy\nvas', 'ser => soy']],
+  ['an export of Anki’s cards', '#html:true\nsol\t"sol\n<hr id=answer>\nsun"', ['sol => sun']],
+  [
+    'cards about HTML',
+    '<p>,paragraph\none<br>two,two lines',
+    ['<p> => paragraph', 'one<br>two => two lines'],
+  ],
+  ['options chosen by letter', 'Question,A,B,Answer\nEven?,one,two,b', ['Even?\nA) one\nB) two => two']],
+  [
+    'options counted from 0',
+    'question,option_1,option_2,correct_option\nOdd?,one,two,0\nEven?,one,two,1',
+    ['Odd?\nA) one\nB) two => one', 'Even?\nA) one\nB) two => two'],
+  ],
+  [
+    'options counted from 1',
+    'Question,Answer 1,Answer 2,Correct\nEven?,one,two,2',
+    ['Even?\nA) one\nB) two => two'],
+  ],
+  ['wrong answers only', 'Question,Option 1,Option 2,Answer\nEven?,one,three,two', ['Even? => two']],
   ['numbers as fronts', '1,uno\n2,dos\n3,tres', ['1 => uno', '2 => dos', '3 => tres']],
   [
     'a quiz saved as a file',
@@ -120,6 +160,15 @@ test.each([
   ],
 ])('reads %s', async (_, content, cards) => {
   expect(sides(await importFile(content))).toEqual(cards);
+});
+
+test('no carriage return, byte order mark or link tag reaches a card', async () => {
+  const text = '\ufeff#html:true\r\n\ufeffsol\t"<a href=""x"">sun</a><br>\r\nstar"\r\nmar\tsea\r';
+  for (const result of [await importFile(text), await importPaste(`#separator:tab\r\n${text}`)])
+    expect(sides(result)).toEqual(['sol => sun\nstar', 'mar => sea']);
+  expect(sides(await importPaste('\ufeffQ:\r\nsol\r\nA:\r\nsun\r\n\ufeffstar\r\n'))).toEqual([
+    'sol => sun\nstar',
+  ]);
 });
 
 test('finds the encoding from accents far down a file', async () => {

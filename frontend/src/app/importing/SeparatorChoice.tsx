@@ -5,7 +5,15 @@ import Panel from '../../components/Panel';
 import RadioGroup from '../../components/RadioGroup';
 import Words from '../../components/Words';
 import type { Layout } from '../../logic/importing/paste/layout';
-import { COLON, DASH, QUESTION_MARK, SPACES } from '../../logic/importing/paste/separators';
+import {
+  BRACKETS,
+  COLON,
+  DASH,
+  MIXED,
+  QUESTION_MARK,
+  SCRIPT_CHANGE,
+  SPACES,
+} from '../../logic/importing/paste/separators';
 
 type Props = {
   /** The user's choice, or null to let the app choose. */
@@ -25,6 +33,9 @@ const LAYOUTS = new Map<string, Layout>([
   ['Semicolon', pairs(';')],
   ['Several spaces', pairs(SPACES)],
   ['Question mark', pairs(QUESTION_MARK)],
+  ['Mixed', pairs(MIXED)],
+  ['Brackets', pairs(BRACKETS)],
+  ['Change of alphabet', pairs(SCRIPT_CHANGE)],
   ['Line break', { kind: 'lines' }],
   ['Questions and answers', { kind: 'quiz' }],
   ['Table', { kind: 'table' }],

@@ -48,8 +48,8 @@ function isBinary(sample: string): boolean {
 async function notesLayoutOf(sample: string): Promise<Layout | null> {
   if (readPreamble(sample).delimiter) return null;
   const layout = await guessLayout(sample);
-  // Any single column would pass for alternating lines.
-  if (!layout || layout.kind === 'lines') return null;
+  // Any single column would pass for alternating lines, so a file must set its pairs apart.
+  if (!layout || (layout.kind === 'lines' && !/\n\n.+\n.+\n\n/.test(`\n\n${sample}`))) return null;
   if (layout.kind === 'table' && sample.trimStart().startsWith('|')) return layout;
   if (layout.kind === 'pairs' && '\t,;|'.includes(layout.separator)) {
     const isOneLine = !sample.trim().includes('\n');

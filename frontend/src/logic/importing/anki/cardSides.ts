@@ -4,7 +4,7 @@ import { applyFilter } from './filters';
 import { readHtml, type PlainSide } from './html';
 import { SUB_DECK, type NoteType, type TemplateSource } from './noteTypes';
 import { hiddenSelectors } from './styleSheet';
-import { fillTemplate, parseTemplate, type Reference, type Template } from './template';
+import { parseTemplate, partsShown, type Reference, type Template } from './template';
 
 /** One row of Anki's `cards` table with its note. */
 export type AnkiCard = { ord: number; fields: string[]; tags: string; deckName: string };
@@ -35,66 +35,74 @@ export function cardRenderer(noteType: NoteType, findPicture: FindPicture): Rend
   );
   const bareSides = new Map<string, PlainSide>();
 
+  function valueOf(name: string, card: AnkiCard): string {
+    const index = fieldIndexes.get(name);
+    return index === undefined ? builtIn(name, card, noteType) : (card.fields[index] ?? '');
+  }
+
+  function htmlOf(reference: Reference, card: AnkiCard, layout: Layout, side: Side): string {
+    if (reference.name === FRONT_SIDE) {
+      const typed = side === 'answer' ? layout.question.references.filter(isTyped) : [];
+      return typed.map((field) => `<div>${htmlOf(field, card, layout, side)}</div>`).join('');
+    }
+    if (isTyped(reference) && (side === 'question' || !layout.typed.has(reference.name))) return '';
+    return reference.filters.reduce(
+      (html, filter) => applyFilter(filter, html, card.ord + 1, side),
+      valueOf(reference.name, card),
+    );
+  }
+
+  /** The side's text and its note's pictures. Null if the note adds nothing to the template's own labels. */
+  function read(
+    card: AnkiCard,
+    layout: Layout,
+    side: Side,
+  ): { plain: PlainSide; found: DraftPicture[] } | null {
+    let html = '';
+    let labels = '';
+    for (const part of partsShown(layout[side], (name) => isFilled(valueOf(name, card)))) {
+      const piece = part.kind === 'html' ? part.html : htmlOf(part, card, layout, side);
+      html += piece;
+      if (part.kind === 'html' || (part.name !== FRONT_SIDE && !fieldIndexes.has(part.name))) labels += piece;
+    }
+    // A script may show what the style sheet hides, so a side that would be blank is read without the sheet.
+    for (const hidden of layout.hidden.size > 0 ? [layout.hidden, undefined] : [undefined]) {
+      const key = hidden ? `${templateOf(card, noteType)}:${labels}` : `:${labels}`;
+      const bare = bareSides.get(key) ?? readHtml(labels, hidden);
+      bareSides.set(key, bare);
+      const plain = readHtml(html, hidden);
+      const found = plain.pictures.flatMap((source) =>
+        bare.pictures.includes(source) ? [] : (findPicture(source) ?? []),
+      );
+      if (plain.text !== bare.text || found.length > 0) return { plain, found };
+    }
+    return null;
+  }
+
   return (card) => {
-    const ord = noteType.cloze ? 0 : card.ord;
-    const layout = layouts.get(ord);
+    const layout = layouts.get(templateOf(card, noteType));
     // An image occlusion is drawn by a script. Without its masks, the front is the answer.
     if (!layout || card.fields.some((field) => OCCLUSION.test(field))) return UNUSABLE;
-
-    const valueOf = (name: string): string => {
-      const index = fieldIndexes.get(name);
-      return index === undefined ? builtIn(name, card, noteType, ord) : (card.fields[index] ?? '');
-    };
-    const isFilled = (name: string): boolean =>
-      valueOf(name)
-        .replace(/<\/?(br|div) ?\/?>/gi, '')
-        .trim() !== '';
-    const htmlOf = (reference: Reference, side: Side): string => {
-      if (reference.name === FRONT_SIDE) {
-        const typed = layout.question.references.filter(isTyped);
-        return side === 'answer' ? typed.map((field) => `<div>${htmlOf(field, side)}</div>`).join('') : '';
-      }
-      if (isTyped(reference) && (side === 'question' || !layout.typed.has(reference.name))) return '';
-      return reference.filters.reduce(
-        (html, filter) => applyFilter(filter, html, card.ord + 1, side),
-        valueOf(reference.name),
-      );
-    };
-
-    /** The side's text and its note's pictures. Null if the note adds nothing to the template's own labels. */
-    const read = (side: Side): (PlainSide & { found: DraftPicture[] }) | null => {
-      const labels = fillTemplate(layout[side], isFilled, (reference) =>
-        fieldIndexes.has(reference.name) ? '' : builtInOnly(reference),
-      );
-      const html = fillTemplate(layout[side], isFilled, (reference) => htmlOf(reference, side));
-      // A script may show what the style sheet hides, so a side that would be blank is read without the sheet.
-      for (const hidden of layout.hidden.size > 0 ? [layout.hidden, undefined] : [undefined]) {
-        const key = `${hidden ? ord : ''}:${labels}`;
-        const bare = bareSides.get(key) ?? readHtml(labels, hidden);
-        bareSides.set(key, bare);
-        const plain = readHtml(html, hidden);
-        const found = plain.pictures.flatMap((source) =>
-          bare.pictures.includes(source) ? [] : (findPicture(source) ?? []),
-        );
-        if (plain.text !== bare.text || found.length > 0) return { ...plain, found };
-      }
-      return null;
-    };
-    const builtInOnly = (reference: Reference): string =>
-      reference.name === FRONT_SIDE ? '' : htmlOf(reference, 'question');
-
-    const question = read('question');
-    const answer = question && read('answer');
+    const question = read(card, layout, 'question');
+    const answer = question && read(card, layout, 'answer');
     if (!question || !answer) return UNUSABLE;
     const draft: DraftCard = {
-      front: question.text,
-      back: layout.repeatsQuestion ? withoutQuestion(answer, question.text) : answer.text,
+      front: question.plain.text,
+      back: layout.repeatsQuestion ? withoutQuestion(answer.plain, question.plain.text) : answer.plain.text,
     };
     const backPicture = answer.found.find((picture) => !question.found.includes(picture));
     if (question.found[0]) draft.frontPicture = question.found[0];
     if (backPicture) draft.backPicture = backPicture;
     return draft;
   };
+}
+
+function isFilled(field: string): boolean {
+  return field.replace(/<\/?(br|div) ?\/?>/gi, '').trim() !== '';
+}
+
+function templateOf(card: AnkiCard, noteType: NoteType): number {
+  return noteType.cloze ? 0 : card.ord;
 }
 
 function layoutOf(source: TemplateSource, css: string): Layout {
@@ -116,12 +124,12 @@ function layoutOf(source: TemplateSource, css: string): Layout {
   };
 }
 
-function builtIn(name: string, card: AnkiCard, noteType: NoteType, ord: number): string {
+function builtIn(name: string, card: AnkiCard, noteType: NoteType): string {
   if (name === 'Tags') return card.tags.trim();
   if (name === 'Deck') return card.deckName;
   if (name === 'Subdeck') return card.deckName.split(SUB_DECK).pop() ?? '';
   if (name === 'Type') return noteType.name;
-  if (name === 'Card') return noteType.templates.get(ord)?.name ?? '';
+  if (name === 'Card') return noteType.templates.get(templateOf(card, noteType))?.name ?? '';
   return name === `c${card.ord + 1}` ? '1' : '';
 }
 

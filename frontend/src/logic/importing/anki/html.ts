@@ -32,73 +32,102 @@ export function withoutMediaTags(text: string): string {
 /** HTML as a reader would see it. `hidden` holds the ".class" and "#id" selectors that a style sheet hides. */
 export function readHtml(source: string, hidden = NOTHING_HIDDEN): PlainSide {
   const html = withoutMediaTags(source);
-  const side: PlainSide = { text: '', pictures: [], linesAboveDivider: null };
-  if (!/[<&]/.test(html)) return { ...side, text: html.replace(/\s+/g, ' ').trim() };
-
-  const lines: string[] = [];
-  const listCounts: (number | null)[] = [];
-  let line = '';
-  let bullet = '';
-  let raised: string | null = null;
-  let unseenDepth = 0;
-  let preDepth = 0;
-
-  function write(text: string): void {
-    if (raised === null) line += text;
-    else raised += text;
-  }
-  function endLine(): void {
-    const text = line.replace(/\s+/g, ' ').trim().replace(/ \|$/, '');
-    line = '';
-    if (!text) return;
-    lines.push(bullet + text.split(KEPT_SPACE).join(' '));
-    bullet = '';
-  }
-
-  new Parser({
-    onopentag(name, attributes) {
-      if (unseenDepth > 0 || UNSEEN.has(name) || isHidden(attributes, hidden)) return void (unseenDepth += 1);
-      if (BLOCKS.has(name)) endLine();
-      if (attributes.id === 'answer' && name === 'hr') side.linesAboveDivider ??= lines.length;
-      if (name === 'img' && attributes.src) side.pictures.push(attributes.src);
-      else if (name === 'ul' || name === 'ol') listCounts.push(name === 'ol' ? 0 : null);
-      else if (name === 'li') bullet = nextBullet(listCounts);
-      else if (name === 'pre') preDepth += 1;
-      else if (name === 'sup') raised ??= '';
-      else if (name === 'rt') write('[');
-    },
-    ontext(text) {
-      if (unseenDepth > 0) return;
-      if (preDepth === 0) return write(text);
-      text.split('\n').forEach((part, index) => {
-        if (index > 0) endLine();
-        write(
-          line === '' && part.trim()
-            ? part.replace(/^\s+/, (indent) => KEPT_SPACE.repeat(indent.length))
-            : part,
-        );
-      });
-    },
-    onclosetag(name) {
-      if (unseenDepth > 0) return void (unseenDepth -= 1);
-      if (BLOCKS.has(name)) endLine();
-      if (name === 'ul' || name === 'ol') listCounts.pop();
-      else if (name === 'li') bullet = '';
-      else if (name === 'pre') preDepth -= 1;
-      else if (name === 'rt') write(']');
-      else if ((name === 'td' || name === 'th') && line.trim()) write(' | ');
-      else if (name === 'sup' && raised !== null) {
-        line += superscript(raised);
-        raised = null;
-      }
-    },
-  }).end(html);
-  endLine();
-  return { ...side, text: lines.join('\n') };
+  if (!/[<&]/.test(html)) return { text: withSingleSpaces(html), pictures: [], linesAboveDivider: null };
+  reader = new SideReader(hidden);
+  parser.parseComplete(html);
+  return reader.finish();
 }
 
+function withSingleSpaces(text: string): string {
+  return text.trim().replace(/\s\s+|[^\S ]/g, ' ');
+}
+
+class SideReader {
+  private readonly lines: string[] = [];
+  private readonly pictures: string[] = [];
+  private readonly listCounts: (number | null)[] = [];
+  private linesAboveDivider: number | null = null;
+  private line = '';
+  private bullet = '';
+  private raised: string | null = null;
+  private unseenDepth = 0;
+  private preDepth = 0;
+
+  constructor(private readonly hidden: ReadonlySet<string>) {}
+
+  open(name: string, attributes: Record<string, string>): void {
+    if (this.unseenDepth > 0 || UNSEEN.has(name) || isHidden(attributes, this.hidden))
+      return void (this.unseenDepth += 1);
+    if (BLOCKS.has(name)) this.endLine();
+    if (name === 'hr' && attributes.id === 'answer') this.linesAboveDivider ??= this.lines.length;
+    else if (name === 'img' && attributes.src) this.pictures.push(attributes.src);
+    else if (name === 'ul' || name === 'ol') this.listCounts.push(name === 'ol' ? 0 : null);
+    else if (name === 'li') this.bullet = nextBullet(this.listCounts);
+    else if (name === 'pre') this.preDepth += 1;
+    else if (name === 'sup') this.raised ??= '';
+    else if (name === 'rt') this.write('[');
+  }
+
+  text(text: string): void {
+    if (this.unseenDepth > 0) return;
+    if (this.preDepth === 0) return this.write(text);
+    text.split('\n').forEach((part, index) => {
+      if (index > 0) this.endLine();
+      const isIndented = this.line === '' && part.trim();
+      this.write(isIndented ? part.replace(/^\s+/, (indent) => KEPT_SPACE.repeat(indent.length)) : part);
+    });
+  }
+
+  close(name: string): void {
+    if (this.unseenDepth > 0) return void (this.unseenDepth -= 1);
+    if (BLOCKS.has(name)) this.endLine();
+    if (name === 'ul' || name === 'ol') this.listCounts.pop();
+    else if (name === 'li') this.bullet = '';
+    else if (name === 'pre') this.preDepth -= 1;
+    else if (name === 'rt') this.write(']');
+    else if ((name === 'td' || name === 'th') && this.line.trim()) this.write(' | ');
+    else if (name === 'sup' && this.raised !== null) {
+      this.line += superscript(this.raised);
+      this.raised = null;
+    }
+  }
+
+  finish(): PlainSide {
+    this.endLine();
+    return {
+      text: this.lines.join('\n'),
+      pictures: this.pictures,
+      linesAboveDivider: this.linesAboveDivider,
+    };
+  }
+
+  private write(text: string): void {
+    if (this.raised === null) this.line += text;
+    else this.raised += text;
+  }
+
+  private endLine(): void {
+    if (!this.line) return;
+    const spaced = withSingleSpaces(this.line);
+    const text = spaced.endsWith(' |') ? spaced.slice(0, -2) : spaced;
+    this.line = '';
+    if (!text) return;
+    this.lines.push(this.bullet + (text.includes(KEPT_SPACE) ? text.split(KEPT_SPACE).join(' ') : text));
+    this.bullet = '';
+  }
+}
+
+// Making a parser takes as long as parsing a field, so one serves all readers.
+let reader = new SideReader(NOTHING_HIDDEN);
+const parser = new Parser({
+  onopentag: (name, attributes) => reader.open(name, attributes),
+  ontext: (text) => reader.text(text),
+  onclosetag: (name) => reader.close(name),
+});
+
 function isHidden(attributes: Record<string, string>, hidden: ReadonlySet<string>): boolean {
-  if ('hidden' in attributes || /display\s*:\s*none|visibility\s*:\s*hidden/i.test(attributes.style ?? ''))
+  const { style } = attributes;
+  if ('hidden' in attributes || (style && /display\s*:\s*none|visibility\s*:\s*hidden/i.test(style)))
     return true;
   if (hidden.size === 0) return false;
   return (

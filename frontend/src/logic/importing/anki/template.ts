@@ -1,9 +1,10 @@
 /** A `{{filter:Name}}`. Filters are in the order that they apply: the one nearest the name first. */
 export type Reference = { kind: 'field'; name: string; filters: string[] };
 
+type Content = { kind: 'html'; html: string } | Reference;
+
 type Part =
-  | { kind: 'html'; html: string }
-  | Reference
+  | Content
   /** Skips to the part at `end` unless the field is filled, or unless it is empty. */
   | { kind: 'condition'; name: string; filled: boolean; end: number };
 
@@ -53,17 +54,13 @@ function setInertPartsAside(source: string): { html: string; css: string } {
   return { html: html + lowered.slice(position), css };
 }
 
-export function fillTemplate(
-  { parts }: Template,
-  isFilled: (name: string) => boolean,
-  htmlOf: (reference: Reference) => string,
-): string {
-  let html = '';
+/** The parts that a note's filled and empty fields leave in. */
+export function partsShown({ parts }: Template, isFilled: (name: string) => boolean): Content[] {
+  const shown: Content[] = [];
   for (let index = 0; index < parts.length;) {
     const part = parts[index] as Part;
     index = part.kind === 'condition' && isFilled(part.name) !== part.filled ? part.end : index + 1;
-    if (part.kind === 'html') html += part.html;
-    else if (part.kind === 'field') html += htmlOf(part);
+    if (part.kind !== 'condition') shown.push(part);
   }
-  return html;
+  return shown;
 }

@@ -1,4 +1,5 @@
 import type { Checkpoint } from '../../common/checkpoint';
+import { optionsIn } from '../choices';
 import { countOf, shareOf } from '../counting';
 import { namesColumns } from '../headings';
 import { keepOrSkip, type Imported } from '../imported';
@@ -10,6 +11,10 @@ const SAMPLE_LINES = 200;
 const SET_HEADING =
   /^(terms in this set|.{0,20}(términos|tarjetas|begriffe|termes|cartes|termini|termos|cartões|termen) .{0,30})\s*\((\d+)\)$/i;
 
+/** The page's own controls, progress notes and picture captions, which a copy takes along. */
+const PAGE_FURNITURE =
+  /^(Select (these \d+|this one)|(Still learning|Not studied|Mastered) \(\d+\)|You.{3,30} these terms.{0,20}|Image: .*)$/;
+
 export function setHeadingIn(lines: Line[]): number {
   return lines.slice(0, SAMPLE_LINES).findIndex((line) => SET_HEADING.test(line.text));
 }
@@ -19,7 +24,10 @@ export function groupLines(all: Line[]): Line[][] {
   const heading = setHeadingIn(all);
   const headed = shareOf(all.slice(0, SAMPLE_LINES), (line) => line.heading) >= 0.25;
   const sortControl = heading >= 0 && /^(Original|Alphabetical)$/.test(all[heading + 1]?.text ?? '') ? 1 : 0;
-  const lines = all.slice(heading + 1 + sortControl).filter((line) => headed || !line.heading);
+  const listed = all
+    .slice(heading + 1 + sortControl)
+    .filter((line) => (headed || !line.heading) && !PAGE_FURNITURE.test(line.text));
+  const lines = heading < 0 ? listed : withOptionsJoined(listed);
   const groups: Line[][] = [];
   lines.forEach((line, index) => {
     if (index === 0 || (headed ? line.heading : line.afterGap)) groups.push([line]);
@@ -30,16 +38,33 @@ export function groupLines(all: Line[]): Line[][] {
     full.length > 1 &&
     full.length * 2 >= Math.min(groups.length, SAMPLE_LINES) &&
     shareOf(full, (group) => group.length % 2 === 1 || group.length === 2) > 0.5;
-  if (inParagraphs)
-    return groups.filter((group, index) => group.length > 1 || (index > 0 && index < groups.length - 1));
-
-  const body = heading < 0 && startsWithTitle(lines) ? lines.slice(1) : lines;
-  const twos = Array.from({ length: Math.ceil(body.length / 2) }, (_, index) =>
-    body.slice(index * 2, index * 2 + 2),
-  );
+  const cards = inParagraphs
+    ? groups.filter((group, index) => group.length > 1 || (index > 0 && index < groups.length - 1))
+    : inTwos(heading < 0 && startsWithTitle(lines) ? lines.slice(1) : lines);
   // The page goes on below its list. Those lines are counted as skipped.
   const stated = Number(SET_HEADING.exec(all[heading]?.text ?? '')?.[3] ?? Infinity);
-  return twos.map((two, index) => (index < stated ? two : []));
+  return cards.map((card, index) => (index < stated ? card : []));
+}
+
+/** On a set's page, a question's options are part of its term. */
+function withOptionsJoined(lines: Line[]): Line[] {
+  const joined: Line[] = [];
+  let count = 0;
+  lines.forEach((line, index) => {
+    const isOption =
+      optionsIn(line.text, count).length > 0 &&
+      (count > 0 || optionsIn(lines[index + 1]?.text ?? '', 1).length > 0);
+    const question = isOption ? joined.pop() : undefined;
+    joined.push(question ? { ...question, text: `${question.text}\n${line.text}` } : line);
+    count = isOption ? count + 1 : 0;
+  });
+  return joined;
+}
+
+function inTwos(lines: Line[]): Line[][] {
+  return Array.from({ length: Math.ceil(lines.length / 2) }, (_, index) =>
+    lines.slice(index * 2, index * 2 + 2),
+  );
 }
 
 /** With an odd number of lines, either the first is a title or the last lacks its back. */
@@ -58,11 +83,11 @@ function startsWithTitle(lines: Line[]): boolean {
 export function looksLikeCards(groups: Line[][]): boolean {
   const isTerm = ([front]: Line[]): boolean =>
     !!front && (isQuestion(front.text) || !isSentence(front.text) || front.text.length < 40);
+  const kindOf = (line: Line | undefined): string | undefined => line?.marker.replace(/\d+/, '').trim();
   const isFlatList =
     shareOf(
       groups,
-      ([front, back]) =>
-        front?.marker && front.marker.length === back?.marker.length && front.indent === back.indent,
+      ([front, back]) => front?.marker && kindOf(front) === kindOf(back) && front.indent === back?.indent,
     ) > 0.5;
   return !isFlatList && countOf(groups, (group) => group.length > 1) >= 2 && shareOf(groups, isTerm) >= 0.7;
 }
@@ -70,8 +95,11 @@ export function looksLikeCards(groups: Line[][]): boolean {
 export async function readAlternating(lines: Line[], checkpoint: Checkpoint): Promise<Imported> {
   const imported: Imported = { cards: [], skipped: 0 };
   const listed = shareOf(lines.slice(0, SAMPLE_LINES), (line) => line.marker) > 0.3;
-  await eachPaced(groupLines(lines), checkpoint, ([first, ...rest], index) => {
-    const front = !first ? '' : listed ? first.text : continuation(first);
+  const groups = groupLines(lines);
+  const withColons = shareOf(groups.slice(0, SAMPLE_LINES), ([first]) => first?.text.endsWith(':')) > 0.7;
+  await eachPaced(groups, checkpoint, ([first, ...rest], index) => {
+    const typed = !first ? '' : listed ? first.text : continuation(first);
+    const front = withColons ? typed.replace(/ ?:$/, '') : typed;
     const back = rest.length === 1 && listed ? (rest[0] as Line).text : rest.map(continuation).join('\n');
     if (index > 0 || !namesColumns([front, back])) keepOrSkip(imported, { front, back });
   });

@@ -1,7 +1,17 @@
 import { bestOf, countOf, tally } from '../counting';
 import type { Line } from './lines';
 import { contentOf } from './pairs';
-import { COLON, DASH, QUESTION_MARK, SPACES, splitter, type Pair } from './separators';
+import {
+  BRACKETS,
+  COLON,
+  DASH,
+  MIXED,
+  QUESTION_MARK,
+  SCRIPT_CHANGE,
+  SPACES,
+  splitter,
+  type Pair,
+} from './separators';
 
 /** `hits` is how many of the sample's lines it makes a card of. */
 export type SeparatorFit = { separator: string; score: number; hits: number };
@@ -18,6 +28,15 @@ export function guessSeparator(sample: string, lines: Line[]): SeparatorFit | un
     fits.filter(
       ({ separator, score, hits }) => score >= MIN_SCORE && (hits > 1 || !/^[^\s,;=|]+$/.test(separator)),
     ),
+  );
+}
+
+/** What is common inside a side too, and so is a separator only if it splits nearly every line and nothing else does. */
+export function looseSeparator(lines: Line[], fit: SeparatorFit | undefined): string | undefined {
+  const texts = lines.filter((line) => !line.heading).map(({ text }) => text);
+  if ((fit?.hits ?? 0) * 2 >= texts.length || fit?.separator === '\t') return undefined;
+  return [MIXED, BRACKETS, SCRIPT_CHANGE].find(
+    (separator) => countOf(texts, splitter(separator)) >= Math.max((texts.length - 1) * 0.9, 3),
   );
 }
 
@@ -103,7 +122,7 @@ export function guessCardBreak(sample: string, separator: string): string | null
 
 /** The commonest runs of symbols in a text, with their spaces: Quizlet lets its users make up separators. */
 function symbolRuns(text: string): string[] {
-  const runs = text.match(/ ?(?:<[a-z]{1,4}>|[-#$%&*+/:;<=>@\\^_|~→⇒↔➔＝｜§]{1,8}) ?/g) ?? [];
+  const runs = text.match(/ ?(?:<[a-z]{1,4}>|[-#$%&*+/:;<=>@\\^_|~→⇒↔➔＝｜§]{1,80}) ?/g) ?? [];
   return tally(runs.map((run) => (run.startsWith(' ') === run.endsWith(' ') ? run : run.trim())))
     .map(([run]) => run)
     .filter((run) => !/^( -{1,2} | ?; ?| : |:\/\/|>|>?<\/?)$/.test(run))

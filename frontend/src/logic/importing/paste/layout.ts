@@ -1,7 +1,8 @@
 import { unwatched } from '../../common/checkpoint';
+import { clozeNumbers } from '../anki/cloze';
 import { countOf, shareOf } from '../counting';
 import { groupLines, looksLikeCards, setHeadingIn } from './alternating';
-import { guessSeparator, type SeparatorFit } from './guessSeparator';
+import { guessSeparator, looseSeparator, type SeparatorFit } from './guessSeparator';
 import { readLines, type Line } from './lines';
 import { isTableRule } from './markdownTable';
 import { readQuiz, type Quiz } from './quiz';
@@ -11,16 +12,26 @@ import { splitter } from './separators';
 export type Layout = { kind: 'pairs'; separator: string } | { kind: 'quiz' | 'table' | 'lines' };
 
 const MAX_LINES = 400;
+const JSON_LINE = /^[[\]{},\s]+$|^[[{\s]*"[^"]*" ?: ?["[{\d]/;
 
 /** Null if no layout would give cards. */
 export async function guessLayout(sample: string): Promise<Layout | null> {
-  if (/^\s*(\[\s*)?\{\s*"/.test(sample)) return null; // JSON, whose commas and colons would pass for separators
   const lines = (await readLines(sample, unwatched)).slice(0, MAX_LINES);
+  // JSON's commas and colons would pass for separators.
+  if (shareOf(lines, ({ text }) => JSON_LINE.test(text)) > 0.6) return null;
   if (setHeadingIn(lines) >= 0) return { kind: 'lines' };
   const fit = guessSeparator(sample, lines);
   const quiz = await readQuiz(lines, unwatched);
   if (isTable(lines, quiz)) return { kind: 'table' };
   if (isQuiz(quiz, fit)) return { kind: 'quiz' };
+  if (shareOf(lines, ({ text }) => clozeNumbers(text).length) > 0.5) {
+    // A cloze needs no back, and its colons separate nothing.
+    const isDelimiter =
+      fit && (/^ ?[;|] ?$/.test(fit.separator) || (fit.separator === ',' && sample.includes('",')));
+    return { kind: 'pairs', separator: isDelimiter ? fit.separator : '\t' };
+  }
+  const loose = looseSeparator(lines, fit);
+  if (loose) return { kind: 'pairs', separator: loose };
   if (alternates(lines, fit)) return { kind: 'lines' };
   return fit ? { kind: 'pairs', separator: fit.separator } : null;
 }

@@ -22,7 +22,13 @@ const CHUNK = 8 * 1024;
 const RULE = /^([-*_=—─⸻] ?){3,200}$|^⸻$/;
 const HEADING = /^(#{2,6} |# (?![a-z]))/;
 const MARKER =
-  /^(?:[-*+–>]\s+|[•·▪◦‣●○■□➤►✓\uf0b7]\s*|\(?(\d{1,6})(?:\\?[.)](?!\d)|[、．）]|\ufe0f?\u20e3)\s*)/;
+  /^(?:[-*+–>]\s+|[•·▪◦‣●○■□➤►✓\uf0b7]\s*|(?:[✅✔❓➡]|👉|💡|📌|🔹|🔸)\ufe0f? (?![-–=:])|\(?(\d{1,6})(?:\\?[.)](?!\d)|[、．）]|\ufe0f?\u20e3)\s*)/;
+/** Forms that number a question, though "1 - uno" is a card. */
+const QUESTION_NUMBER =
+  /^(?=第\d+[問问题題]|[#\d].*[?？]$)[#第]?(\d{1,6})(?:[問问题題][:：.]?\s*|:\s|\s[-–]\s(?=[A-Z¿])|(?<=#\d+)\s)/;
+
+/** The tags that fold an answer away. A summary is kept only if it asks something. */
+const FOLD = /^(?:<details> ?)?<summary>(.{0,500})<\/summary>|^<details>$|<\/details>$/g;
 
 export async function readLines(text: string, checkpoint: Checkpoint): Promise<Line[]> {
   const lines: Line[] = [];
@@ -33,11 +39,11 @@ export async function readLines(text: string, checkpoint: Checkpoint): Promise<L
     refuseTooManyRows(lines.length);
     const end = endOfLine(text, start + CHUNK);
     for (const raw of text.slice(start, text[end - 1] === '\n' ? end - 1 : end).split('\n')) {
-      const trimmed = raw.trim();
+      const trimmed = raw.includes('<') ? unfolded(raw.trim()) : raw.trim();
       if (/^```[^`]*$/.test(trimmed)) {
         fenced = !fenced;
       } else if (!trimmed || RULE.test(trimmed)) {
-        afterGap = true;
+        afterGap ||= trimmed === raw.trim();
       } else {
         lines.push(readLine(raw, trimmed, fenced, afterGap));
         afterGap = false;
@@ -48,10 +54,19 @@ export async function readLines(text: string, checkpoint: Checkpoint): Promise<L
   return lines;
 }
 
+function unfolded(text: string): string {
+  return text
+    .replace(FOLD, (_, summary: string = '') => {
+      const words = summary.replace(/<\/?(b|strong)>/g, '');
+      return isQuestion(words) ? `${words} ` : '';
+    })
+    .trim();
+}
+
 function readLine(raw: string, trimmed: string, fenced: boolean, afterGap: boolean): Line {
   const heading = HEADING.exec(trimmed)?.[0] ?? '';
   const plain = withoutEmphasis(trimmed.slice(heading.length)).trim();
-  const [marker = '', digits] = MARKER.exec(plain) ?? [];
+  const [marker = '', digits] = MARKER.exec(plain) ?? QUESTION_NUMBER.exec(plain) ?? [];
   return {
     raw,
     text: plain.slice(marker.length),
@@ -64,12 +79,17 @@ function readLine(raw: string, trimmed: string, fenced: boolean, afterGap: boole
   };
 }
 
-/** Drops markdown's bold and italic marks, and leaves the asterisks of 2*3*4 and 2**8. */
+/** Drops markdown's marks for bold, italics, links and code, and leaves those of 2*3*4, 2**8 and __init__. */
 export function withoutEmphasis(text: string): string {
-  if (!text.includes('*')) return text;
-  return text
-    .replace(/(^|[^\w*])\*{2,3}([^\s*](?:[^*]|\*(?!\*)){0,1000})\*{2,3}/g, '$1$2')
+  if (!/[*_`[]/.test(text)) return text;
+  const unstarred = text
+    .replace(/(^|[^\w*`])\*{2,3}([^\s*](?:[^*]|\*(?!\*)){0,1000})\*{2,3}/g, '$1$2')
     .replace(/(^|[\s(])\*([^\s*](?:[^*]{0,1000}[^\s*])?)\*(?![\w*])/g, '$1$2');
+  if (!/[_`[]/.test(unstarred)) return unstarred;
+  return unstarred
+    .replace(/\[([^[\]]{1,200})\]\(https?:[^\s()]{1,500}\)/g, '$1')
+    .replace(/(^|\s)(__(?!\w+__)|_)([^\s_](?:[^_]{0,1000}[^\s_])?)\2(?!\w)/g, '$1$3')
+    .replace(/(^|[^\w`])`([^`]{1,200})`(?!`)/g, '$1$2');
 }
 
 /** The line as it continues a side: with its bullet or number, and code as typed. */

@@ -1,10 +1,12 @@
 import type { Checkpoint } from '../../common/checkpoint';
-import { shareOf } from '../counting';
-import { namesColumns } from '../headings';
+import type { DraftCard } from '../../library/model';
+import { optionsIn, resolveLetters, withOptions, type Option } from '../choices';
+import { countOf, shareOf } from '../counting';
+import { namesColumns, roleOf } from '../headings';
 import { keepOrSkip, refuseTooManyRows, type Imported } from '../imported';
 import { eachPaced } from '../pacing';
 import { continuation, isSentence, type Line } from './lines';
-import { COLON, DASH, QUESTION_MARK, splitter, type Pair, type Split } from './separators';
+import { BRACKETS, COLON, DASH, MIXED, QUESTION_MARK, splitter, type Pair, type Split } from './separators';
 
 const SAMPLE_LINES = 200;
 
@@ -13,7 +15,8 @@ export function contentOf(line: Line, separator: string, listed: boolean): strin
   if (separator === '\t') return listed || /^\S{1,7}\t/.test(line.marker) ? line.text : line.raw;
   if (line.heading) return '';
   // Outside a list, "1. Mai" is a term.
-  return listed || line.number === null ? line.text : line.marker + line.text;
+  if (!listed && line.number !== null) return line.marker + line.text;
+  return line.text.replace(/^([a-z]\)|\[[ x]\]) /, '');
 }
 
 /** One card to a line, with the front before the separator. */
@@ -23,7 +26,11 @@ export async function readPairs(lines: Line[], separator: string, checkpoint: Ch
   const listed = shareOf(sample, (line) => line.marker) > 0.5;
   const inParagraphs = sample.length > 1 && shareOf(sample, (line) => line.afterGap) > 0.8;
   const inSentences = shareOf(sample, (line) => isSentence(line.text)) > 0.5;
-  const isNotes = [DASH, COLON, QUESTION_MARK, ' = '].includes(separator);
+  const isNotes = [DASH, COLON, QUESTION_MARK, BRACKETS, MIXED, ' = '].includes(separator);
+
+  // A glossary may define "example", but only once.
+  const isExample = (pair: Pair | null): boolean => pair !== null && roleOf(pair.front) === 'example';
+  const hasExamples = isNotes && countOf(sample, (line) => isExample(split(line.text))) > 1;
 
   /** An assistant's greeting or farewell, which may hold the separator by chance. */
   function isChat(line: Line, index: number, pair: Pair): boolean {
@@ -46,12 +53,17 @@ export async function readPairs(lines: Line[], separator: string, checkpoint: Ch
   }
 
   const pairs: Pair[] = [];
-  let last: { start: Line; card: Pair } | null = null;
+  let last: { start: Line; card: DraftCard } | null = null;
   let strays = 0;
+  let choiceEnd = -1;
   let skipped = 0;
   await eachPaced(lines, checkpoint, (line, index) => {
-    const pair = split(contentOf(line, separator, listed));
+    if (index <= choiceEnd) return;
+    const choice = separator === '\t' ? choiceAt(lines, index, split) : null;
+    if (choice) choiceEnd = choice.end;
+    const pair = choice?.pair ?? split(contentOf(line, separator, listed));
     if (pair && isChat(line, index, pair)) return;
+    if (hasExamples && last && isExample(pair)) return void (last.card.example = pair?.back);
     const indented = pair?.front === '' && separator === '\t' && last !== null && line.marker !== '';
     if (pair && !indented) {
       // What stands before the first card or after the last is not a row.
@@ -68,6 +80,24 @@ export async function readPairs(lines: Line[], separator: string, checkpoint: Ch
     }
   });
   return cardsOf(pairs, skipped);
+}
+
+/** A Quizlet term that is a question with its options, a line each: the separator comes after the last of them. */
+function choiceAt(lines: Line[], start: number, split: Split): { pair: Pair; end: number } | null {
+  const question = (lines[start] as Line).raw;
+  if (split(question)) return null;
+  const options: Option[] = [];
+  for (let end = start + 1; end < lines.length; end += 1) {
+    const { raw } = lines[end] as Line;
+    const pair = split(raw);
+    const found = optionsIn(pair?.front ?? raw.trim(), options.length);
+    if (found.length === 0) return null;
+    options.push(...found);
+    if (!pair) continue;
+    const front = withOptions(question.trim(), options);
+    return options.length > 1 ? { pair: { front, back: resolveLetters(pair.back, options) }, end } : null;
+  }
+  return null;
 }
 
 /** Cards that some other text than a line break sets apart, as Quizlet's export can. */

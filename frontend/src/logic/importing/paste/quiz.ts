@@ -1,9 +1,9 @@
 import type { Checkpoint } from '../../common/checkpoint';
+import { resolveLetters, withOptions } from '../choices';
 import { keepOrSkip, textCard, type Imported } from '../imported';
 import { eachPaced, stage } from '../pacing';
 import { isQuestion, isSentence, type Line } from './lines';
 import { readItems, type Item } from './quizItems';
-import { resolveLetters } from './quizOptions';
 
 export type Quiz = Imported & {
   /** How many answers a label, a key or a tick marked as such. */
@@ -13,6 +13,7 @@ export type Quiz = Imported & {
 };
 
 const ANSWER_LEAD = /^(?:[-–—•*=>]{1,2}\s+|[\u2190-\u2bff\ud800-\udfff\ufe0f]{1,4}\s*)/;
+const WRAPPED = /^(?:[([]|\|\|)([^()[\],]+)(?:[)\]]|\|\|)$/;
 
 /** Questions and answers: labelled, numbered or multiple choice, with the answers in place or in a key at the end. */
 export async function readQuiz(lines: Line[], checkpoint: Checkpoint): Promise<Quiz> {
@@ -20,6 +21,7 @@ export async function readQuiz(lines: Line[], checkpoint: Checkpoint): Promise<Q
     await readItems(lines, stage(checkpoint, 0, 80)),
     stage(checkpoint, 80, 90),
   );
+  shareOutLastAnswer(items);
   const quiz: Quiz = { cards: [], skipped: 0, marked: 0, open: 0 };
   await eachPaced(items, stage(checkpoint, 90, 100), (item) => {
     const ticked = item.options.filter((option) => option.ticked);
@@ -30,19 +32,30 @@ export async function readQuiz(lines: Line[], checkpoint: Checkpoint): Promise<Q
     const extra = item.extra.join('\n');
     if (answer) {
       quiz.marked += 1;
-      const front = [...item.question, ...item.options.map(({ letter, text }) => `${letter}) ${text}`)].join(
-        '\n',
-      );
-      return keepOrSkip(
-        quiz,
-        textCard(front, item.answer ? resolveLetters(answer, item.options) : answer, extra),
-      );
+      const front = withOptions(item.question.join('\n'), item.options);
+      return keepOrSkip(quiz, textCard(front, item.answer ? spelledOut(answer, item) : answer, extra));
     }
     const [front, back] = item.options.length > 0 ? ['', ''] : unmarkedSides(item.question);
     if (!back && asks(item)) quiz.open += 1;
     keepOrSkip(quiz, textCard(front, back, extra));
   });
   return quiz;
+}
+
+/** A key without numbers reads as the last question's answer. It is a key if it has one entry for each question. */
+function shareOutLastAnswer(items: Item[]): void {
+  const answer = items[items.length - 1]?.answer;
+  if (!answer || items.findIndex((item) => item.answer) < items.length - 1) return;
+  const entries = answer.length > 1 ? answer : answer.join().split(/[,;] /);
+  if (entries.length !== items.length || items.length < 3) return;
+  items.forEach((item, index) => (item.answer = [(entries[index] as string).replace(ANSWER_LEAD, '')]));
+}
+
+/** A number stays beside its line, since "2" may also be how many of the lines are true. */
+function spelledOut(answer: string, { question, options }: Item): string {
+  if (options.length > 0) return resolveLetters(answer, options);
+  const isNamed = (line: string): boolean => line.startsWith(`${answer}) `) || line.startsWith(`${answer}. `);
+  return (answer.length === 1 && question.find(isNamed)) || answer;
 }
 
 function asks(item: Item): boolean {
@@ -55,7 +68,7 @@ function unmarkedSides([first = '', ...rest]: string[]): [string, string] {
   const answer = end > 0 ? [first.slice(end).trim(), ...rest] : rest;
   return [
     end > 0 ? first.slice(0, end) : first,
-    answer.length === 1 ? answer.join().replace(ANSWER_LEAD, '') : answer.join('\n'),
+    answer.length === 1 ? answer.join().replace(ANSWER_LEAD, '').replace(WRAPPED, '$1') : answer.join('\n'),
   ];
 }
 

@@ -1,10 +1,10 @@
 import type { Checkpoint } from '../../common/checkpoint';
+import { optionsIn, TICK, type Option } from '../choices';
 import { roleOf } from '../headings';
 import { eachPaced } from '../pacing';
 import { continuation, isQuestion, isSentence, type Line } from './lines';
 import { isKeyHeading, keyEntriesIn } from './quizKey';
 import { learnLabels, type Labelled, type ReadLabel } from './quizLabels';
-import { optionsIn, type Option } from './quizOptions';
 
 /** A question with what follows it, or an entry of an answer key. Each part is a list of lines. */
 export type Item = {
@@ -25,6 +25,7 @@ export async function readItems(lines: Line[], checkpoint: Checkpoint): Promise<
   const readLabel = learnLabels(lines);
   const items: Item[] = [];
   let inKey = false;
+  let hasChoices = false;
   let item: Item;
   /** The part of `item` that a plain line continues. */
   let part: string[];
@@ -56,7 +57,7 @@ export async function readItems(lines: Line[], checkpoint: Checkpoint): Promise<
     const inline = answerFollows() ? null : inlineAnswer(text, readLabel);
     const question = inline?.question ?? text;
     const end = question.search(/[?:？] \(?a[).] /i) + 1;
-    const options = end > 0 ? optionsIn(question.slice(end + 1), 0, false) : [];
+    const options = end > 0 ? optionsIn(question.slice(end + 1), 0) : [];
     if (options.length > 1) item.options = options;
     add(options.length > 1 ? question.slice(0, end) : question);
     if (inline) addAnswer(inline.answer);
@@ -64,7 +65,7 @@ export async function readItems(lines: Line[], checkpoint: Checkpoint): Promise<
 
   function takeKeyHeading(line: Line): boolean {
     // "Answer:" above the steps of one answer is no key.
-    const isOwnLabel = item.start !== 'loose' && !item.answer && /^(a|answer|back)[:：]$/i.test(line.text);
+    const isOwnLabel = item.start !== 'loose' && !item.answer && /^(a|answer|back)[:：]?$/i.test(line.text);
     if (isOwnLabel || item.answer?.length === 0 || !isKeyHeading(line, next)) return false;
     inKey = true;
     begin('loose', null, 0);
@@ -85,18 +86,23 @@ export async function readItems(lines: Line[], checkpoint: Checkpoint): Promise<
 
   function takeOptions(line: Line): boolean {
     if (item.answer || item.question.length === 0) return false;
-    const options = optionsIn(line.text, item.options.length, line.raw.trimEnd().endsWith('**'));
+    const ticked = TICK.test(line.marker);
+    const options = optionsIn(line.text, item.options.length, ticked || line.raw.trimEnd().endsWith('**'));
     // A lone "A." is an answer's label.
-    const isList =
-      item.options.length + options.length > 1 || optionsIn(next?.text ?? '', 1, false).length > 0;
+    const isList = item.options.length + options.length > 1 || optionsIn(next?.text ?? '', 1).length > 0;
     if (options.length === 0 || !isList) return false;
     item.options.push(...options);
+    hasChoices = true;
     return true;
   }
 
   function takeLabel({ role, name, number: ownNumber, rest }: Labelled, line: Line): void {
     const number = ownNumber ?? line.number;
-    if (role === 'counter') {
+    const headsList = ownNumber !== null && Boolean(next?.number) && roleOf(name) !== 'front';
+    if (headsList && role !== 'answer' && !isQuestion(rest)) {
+      // "Part 2" above numbered questions is no question itself.
+      begin('loose', null, 0);
+    } else if (role === 'counter') {
       begin('number', number, line.indent);
       const inner = readLabel(rest);
       if (inner?.role === 'question') takeLabel(inner, line);
@@ -142,8 +148,7 @@ export async function readItems(lines: Line[], checkpoint: Checkpoint): Promise<
       !next && item.answer !== null && line.marker === '' && /[!?]\W{0,8}$/.test(line.text.slice(-10));
     if (signsOff && !awaitsMore()) return false;
     const isComplete = item.answer !== null || item.options.length > 0;
-    const startsQuestion =
-      (item.answer && answerFollows()) || optionsIn(next?.text ?? '', 0, false).length > 0;
+    const startsQuestion = (item.answer && answerFollows()) || optionsIn(next?.text ?? '', 0).length > 0;
     if (isComplete && item.start !== 'label' && startsQuestion) return false;
     if (!line.afterGap || line.marker !== '' || line.indent > item.indent || awaitsMore()) return true;
     // A paragraph below a bare question is its answer, unless it heads a list or signs off.
@@ -165,7 +170,11 @@ export async function readItems(lines: Line[], checkpoint: Checkpoint): Promise<
     if (line.fenced) return add(continuation(line));
     const label = readLabel(line.text);
     if (takeKeyHeading(line) || takeKeyEntries(line, label) || takeOptions(line)) return;
-    if (label) return takeLabel(label, line);
+    // In a key, "2. A – it conducts" names an option.
+    const isLetter = hasChoices && line.number !== null && label?.name === 'a' && label.number === null;
+    if (label && !isLetter) return takeLabel(label, line);
+    const chosen = item.options.length > 0 && !item.answer ? choiceNamedIn(line) : undefined;
+    if (chosen) return addAnswer(chosen);
     if (line.number === null ? continuesItem(line) : isStep(line)) {
       lastStep = line.number ?? lastStep;
       return add(continuation(line));
@@ -174,6 +183,13 @@ export async function readItems(lines: Line[], checkpoint: Checkpoint): Promise<
     addQuestion(line.text);
   });
   return items;
+}
+
+/** Below the options, a tick or a sentence such as "La réponse est B." gives the answer with no label. */
+function choiceNamedIn({ marker, text }: Line): string | undefined {
+  if (TICK.test(marker)) return text;
+  const [, words = '', letter] = /^(.{3,40}) \(?([A-H])\)?\.?$/.exec(text) ?? [];
+  return words.split(' ').some((word) => word.length > 1 && roleOf(word) === 'back') ? letter : undefined;
 }
 
 /** Finds the answer's label in "What is H2O? A: Water". */

@@ -1,3 +1,4 @@
+import { optionsIn } from '../choices';
 import { shareOf, tally } from '../counting';
 import { roleOf } from '../headings';
 import type { Line } from './lines';
@@ -8,23 +9,29 @@ export type Labelled = { role: LabelRole; name: string; number: number | null; r
 export type ReadLabel = (text: string) => Labelled | null;
 
 type Prefix = { name: string; number: number | null; rest: string; colon: boolean };
-type Use = Prefix & { afterNumberedLine: boolean };
+type Use = Prefix & { afterQuestion: boolean };
 
 /** A few words, perhaps a number, and a mark: "Q:", "Pregunta 2:", "Ans.", "Card 3". An emoji may come first. */
 const PREFIX =
-  /^[\u2190-\u2bff\ud800-\udfff\ufe0f ]{0,8}([^\d:：.)?\t]{1,24}?) ?#?(\d{1,6})?(?: ?\([^()]{1,24}\))? ?([:：]|[.)](?!\S)|[-–—→](?= )|\t|$)/;
+  /^[\u2190-\u2bff\ud800-\udfff\ufe0f ]{0,8}([^\d:：.．)?\t]{1,24}?) ?#?(\d{1,6})?(?: ?\([^()]{1,24}\))? ?([:：．]|[.)](?!\S)|[-–—→](?= )|\t|$)/;
 const SPOKEN_ANSWER = /^(?:the )?(?:correct|right) (?:answer|option|choice)(?: is)?:? /i;
 /** Without a colon or a number, other label words are just the text of a side. */
 const BARE_LABEL = /^(Question|Answer)\b|^(Q|A|Ans) ?[^\s\w]/;
+const SIDES = new Map(Object.entries({ side1: 'front', side2: 'back', 'side a': 'front', 'side b': 'back' }));
 const SAMPLE_LINES = 400;
 
-function prefixOf(text: string): Prefix | null {
+function prefixOf(line: string): Prefix | null {
+  const text = '【('.includes(line.charAt(0))
+    ? line.replace(/^【([^】]{1,8})】[:：]?/, '$1：').replace(/^\(([^()]+)\)$/, '$1')
+    : line;
   const found = PREFIX.exec(text);
   if (!found) return null;
   const [all, name = '', digits, mark = ''] = found;
+  const word = name.trim().toLowerCase();
+  const side = SIDES.get(word + (digits ?? ''));
   return {
-    name: name.trim().toLowerCase(),
-    number: digits ? Number(digits) : null,
+    name: side ?? word,
+    number: digits && !side ? Number(digits) : null,
     rest: text.slice(all.length).trim(),
     colon: mark === ':' || mark === '：',
   };
@@ -33,7 +40,7 @@ function prefixOf(text: string): Prefix | null {
 function knownRole(name: string): LabelRole | undefined {
   const role = roleOf(name);
   if (role === 'front') return 'question';
-  if (role === 'back' || name === 'correct') return 'answer';
+  if (role === 'back') return 'answer';
   return role === 'example' || role === 'aside' ? 'extra' : undefined;
 }
 
@@ -54,13 +61,15 @@ export function learnLabels(lines: Line[]): ReadLabel {
 function usesIn(lines: Line[]): Use[] {
   return lines.flatMap(({ text }, index) => {
     const before = lines[index - 1];
-    const afterNumberedLine =
+    const isNumbered =
       before !== undefined && before.number !== null && before.text !== '' && !before.heading;
+    const afterQuestion =
+      isNumbered || [1, 2, 3, 4].some((place) => optionsIn(before?.text ?? '', place).length > 0);
     const first = prefixOf(text);
     const second = prefixOf(/[?？][\s|]*(.{2,30})/.exec(text)?.[1] ?? '');
     return [
-      ...(first && (first.colon || first.number !== null) ? [{ ...first, afterNumberedLine }] : []),
-      ...(second?.colon ? [{ ...second, afterNumberedLine: lines[index]?.number !== null }] : []),
+      ...(first && (first.colon || first.number !== null) ? [{ ...first, afterQuestion }] : []),
+      ...(second?.colon ? [{ ...second, afterQuestion: lines[index]?.number !== null }] : []),
     ];
   });
 }
@@ -82,7 +91,7 @@ function learnRoles(uses: Use[]): Map<string, LabelRole> {
   names.forEach((name, index) => {
     const own = uses.filter((use) => use.name === name);
     const later = names.slice(index + 1).map(knownRole);
-    const followsQuestion = taken.has('question') || own[0]?.afterNumberedLine;
+    const followsQuestion = taken.has('question') || own[0]?.afterQuestion;
     const numbers = own.every(({ number }) => number !== null);
     let role = knownRole(name);
     if (role) return void roles.set(name, role);

@@ -8,6 +8,12 @@ export const COLON = ': ';
 export const SPACES = '  ';
 /** Stays with the front. */
 export const QUESTION_MARK = '? ';
+/** The back is in brackets at the end of the line. */
+export const BRACKETS = ' (…)';
+/** A space between Latin letters and another script. */
+export const SCRIPT_CHANGE = 'あ a';
+/** Whichever of a dash, a colon, an equals sign and an arrow comes first. */
+export const MIXED = '- : =';
 
 /** The forms that people type, tried in turn. Spaces keep "X-ray" and "7:30" whole. */
 const FORMS = new Map<string, RegExp[]>([
@@ -16,8 +22,14 @@ const FORMS = new Map<string, RegExp[]>([
     [/(?<=[?？])\s[-–—]\s/, /\s[-–—−]{1,2}(\s|$)/, /—{1,2}|[-–]\s(?!and |or |und |oder )|\s[-–](?=[^\d\s])/],
   ],
   [COLON, [/:(\s|$)|：/]],
-  [SPACES, [/\s{2,}/]],
+  [SPACES, [/\s{2,}|\u3000/]],
   [QUESTION_MARK, [/(?<=\?)\s|(?<=？)/]],
+  [BRACKETS, [/\s\((?=[^()]+\)$)/]],
+  [
+    SCRIPT_CHANGE,
+    [/(?<=[\u0370-\u1dff\u3040-\ud7af])\s(?=[a-z])|(?<=[a-zà-ÿ])\s(?=[\u0370-\u1dff\u3040-\ud7af])/i],
+  ],
+  [MIXED, [/\s(?:[-–—=→]|[-=]>)\s|:\s/]],
   [',', [/[,，]/]],
   [';', [/[;；]/]],
 ]);
@@ -26,7 +38,7 @@ export function splitter(separator: string): Split {
   const forms = FORMS.get(separator);
   const at = (text: string, index: number, length: number): Pair => ({
     front: text.slice(0, index).trim(),
-    back: text.slice(index + length).trim(),
+    back: text.slice(index + length, separator === BRACKETS ? -1 : undefined).trim(),
   });
   return (text) => {
     if (!forms) {
@@ -34,8 +46,12 @@ export function splitter(separator: string): Split {
       const index = `${text} `.indexOf(separator);
       return index < 0 ? null : at(text, index, separator.length);
     }
+    // The dash of "Lincoln (1809 - 1865)" separates nothing.
+    const outside = text.includes('(')
+      ? text.replace(/\([^()]{1,80}\)/g, (aside) => `(${'x'.repeat(aside.length - 2)})`)
+      : text;
     for (const form of forms) {
-      const found = form.exec(text);
+      const found = form.exec(outside);
       if (found) return at(text, found.index, found[0].length);
     }
     return null;

@@ -1,4 +1,5 @@
 import type { Checkpoint } from '../../common/checkpoint';
+import { clozeNumbers } from '../anki/cloze';
 import { countOf, shareOf } from '../counting';
 import { namesColumns } from '../headings';
 import type { Imported } from '../imported';
@@ -9,10 +10,11 @@ import { readTable } from '../table/table';
 import { tableCards } from '../table/tableCards';
 import { isSentence } from './lines';
 
-/** Whether pasted text is CSV or cells copied from a sheet: it has quoted cells, or more than two columns. */
+/** Whether pasted text is CSV or cells copied from a sheet: it has quoted cells, clozes or more than two columns. */
 export function isSheet(sample: string, delimiter: string): boolean {
   if (readPreamble(sample).delimiter === delimiter) return true;
   if (!['\t', ',', ';', '|'].includes(delimiter)) return false;
+  if (clozeNumbers(sample).length > 0) return true;
   const lines = sample.split('\n').filter((line) => line.includes(delimiter));
   const rows = lines.map((line) => line.split(delimiter).map((cell) => cell.trim()));
   const hasWideHeader = rows.slice(0, 3).some((cells) => cells.length > 2 && namesColumns(cells));

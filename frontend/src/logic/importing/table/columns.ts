@@ -1,4 +1,4 @@
-import { shareOf } from '../counting';
+import { countOf, shareOf } from '../counting';
 import { roleOf, type Role } from '../headings';
 import { SAMPLE_ROWS, type Table } from './table';
 
@@ -17,6 +17,9 @@ export type Column = {
 
 const MAX_COLUMNS = 50;
 const HAN = /[\u4e00-\u9fff]/;
+const ID_OR_LINK = /^(https?:\/\/\S+|(?=.*\d)[\da-f-]{12,}|[\d/.-]{8,10}[ T]\d\d?:\d\d.*)$/i;
+const LETTERED = /^([a-h]|answer[ _]?[a-h1-8])$/i;
+const VERDICT = /^(true|false|yes|no|t|f)$/i;
 const READING = /^[\u3040-\u30ff]+$|[a-z][1-5]$|[āēīōūǖǎěǐǒǔǚǘǜàèìòùáíóú]/;
 
 /** The columns that the user can choose from. There are always two. */
@@ -24,10 +27,12 @@ export function columnsOf(table: Table): Column[] {
   const names = table.firstRowIsHeader ? (table.rows[0] ?? []) : table.declaredNames;
   const rows = table.rows.slice(table.firstRowIsHeader ? 1 : 0, SAMPLE_ROWS);
   const width = Math.min(Math.max(names.length, ...rows.map((cells) => cells.length)), MAX_COLUMNS);
+  // Beside a "B" or an "Answer 2", "A" or "Answer 1" is an option and not the answer.
+  const lettered = names.some((name) => /^(b|answer[ _]?[b2])$/i.test(name));
   const all = Array.from({ length: width + table.reserved.size + 2 }, (_, index) => ({
     index,
     name: names[index] || null,
-    role: roleOf(names[index] ?? ''),
+    role: lettered && LETTERED.test(names[index] ?? '') ? 'option' : roleOf(names[index] ?? ''),
     cells: rows.map((cells) => cells[index] ?? ''),
   })).filter(({ index }) => !table.reserved.has(index));
   const used = all.filter(({ name, cells }) => name || cells.some(Boolean));
@@ -41,7 +46,7 @@ export function defaultMapping(table: Table): Mapping {
   const named = (role: Role, others: Column[]): Column | undefined =>
     others.find((column) => column.role === role);
   const plain = (others: Column[]): Column[] =>
-    others.filter(({ role }) => role !== 'aside' && role !== 'example');
+    others.filter(({ role }) => role !== 'aside' && role !== 'example' && role !== 'option');
 
   const gapped = pool.find(({ cells }) => shareOf(cells, (cell) => cell.includes('{{c1::')) > 0.5);
   const namedBack = named('back', pool);
@@ -72,24 +77,30 @@ export function withColumn(mapping: Mapping, side: 'front' | 'back', column: num
   };
 }
 
-/** Whether a column is the front again: in another spelling, or as the kana or pinyin of its characters. */
+/** Whether a column is the front again: in another spelling, in phonetics, or as kana or pinyin. */
 function restates({ cells }: Column, front: Column): boolean {
   const isReading = (cell: string, row: number): boolean =>
-    HAN.test(front.cells[row] ?? '') && READING.test(cell);
+    /^(\/.+\/|\[.+\])$/.test(cell) || (HAN.test(front.cells[row] ?? '') && READING.test(cell));
   return shareOf(cells, (cell, row) => cell === front.cells[row] || isReading(cell, row)) >= 0.4;
 }
 
-/** False for a column of row numbers, of media, of one repeated value or of next to nothing. */
+/** False for a column of row numbers, ids, media, a few repeated categories or next to nothing. */
 function holdsText({ cells, role }: Column, table: Table): boolean {
   if (role === 'front' || role === 'back') return true;
-  const counts =
-    cells.length > 1 &&
-    shareOf(
-      cells,
-      (cell, row) => /^\d+\.?$/.test(cell) && (row === 0 || parseInt(cell) > parseInt(cells[row - 1] ?? '')),
-    ) > 0.9;
   const isMedia = (cell: string): boolean =>
     table.markup !== 'none' && /^(<img[^>]*>|\[sound:[^\]]*\])$/.test(cell);
-  const repeats = cells.length >= 5 && new Set(cells).size === 1;
-  return !counts && !repeats && shareOf(cells, (cell) => cell && !isMedia(cell)) > 0.2;
+  const isCategory = new Set(cells).size * 3 <= cells.length && !cells.every((cell) => VERDICT.test(cell));
+  return (
+    !numbersRows(cells) &&
+    !isCategory &&
+    shareOf(cells, (cell) => cell && !isMedia(cell) && !ID_OR_LINK.test(cell)) > 0.2
+  );
+}
+
+/** Row numbers count up by one, perhaps behind a prefix. Bare ones may have gaps, unless they could be years. */
+function numbersRows(cells: string[]): boolean {
+  const numbers = cells.map((cell) => Number(/^[a-z_#-]{0,8}(\d+)\.?$/i.exec(cell)?.[1]));
+  const steps = numbers.slice(1).map((number, row) => number - (numbers[row] as number));
+  const mayHaveGaps = countOf(cells, (cell) => /^(\d{1,3}|\d{5,})\.?$/.test(cell)) * 2 > cells.length;
+  return shareOf(steps, (step) => (mayHaveGaps ? step > 0 : step === 1)) > 0.85;
 }

@@ -5,7 +5,7 @@ export type Preamble = {
   length: number;
   delimiter?: string;
   fromAnki: boolean;
-  html: boolean;
+  html?: boolean;
   /** The column names, still joined by the delimiter. */
   columns?: string;
   /** Columns, counted from 0, that hold no card text, each with what it holds. */
@@ -20,7 +20,7 @@ const ANKI_LINE =
   /^"?# ?(separator|html|columns|tags|deck|notetype|if matches|match scope|(guid|notetype|deck|tags) column):(.*)$/i;
 
 export function readPreamble(text: string): Preamble {
-  const preamble: Preamble = { length: 0, fromAnki: false, html: false, reserved: new Map() };
+  const preamble: Preamble = { length: 0, fromAnki: false, reserved: new Map() };
   for (let count = 0; count < 50; count += 1) {
     const end = endOfLine(text, preamble.length);
     const line = text.slice(preamble.length, end).replace('\n', '');

@@ -1,9 +1,10 @@
 import type { Checkpoint } from '../../common/checkpoint';
 import { countOf, shareOf } from '../counting';
-import { columnRoleOf, namesColumns } from '../headings';
+import { namesColumns } from '../headings';
 import { eachPaced, stage } from '../pacing';
 import { sampleOf } from '../text';
 import { guessDelimiter } from './delimiter';
+import { findStart } from './header';
 import { readPreamble } from './preamble';
 import { dialectOf, readRows } from './rows';
 
@@ -21,7 +22,6 @@ export type Table = {
 
 /** How many rows are looked at to tell what the columns hold. */
 export const SAMPLE_ROWS = 200;
-const MAX_TITLE_ROWS = 10;
 
 /** Reads tidy CSV or TSV text. A delimiter that the text declares outranks the one given. */
 export async function readTable(text: string, checkpoint: Checkpoint, given?: string): Promise<Table> {
@@ -32,7 +32,9 @@ export async function readTable(text: string, checkpoint: Checkpoint, given?: st
   const rawRows = await readRows(body, dialectOf(body, sample, delimiter), stage(checkpoint, 0, 70));
 
   const top = rawRows.slice(0, SAMPLE_ROWS).map(trimmed);
-  const { start, headed } = preamble.fromAnki ? { start: 0, headed: false } : findStart(top);
+  const { start, headed } = preamble.fromAnki
+    ? { start: 0, headed: preamble.reserved.size === 0 && namesColumns(top[0] ?? []) }
+    : findStart(top);
   const width =
     ',;'.includes(delimiter) && !preamble.fromAnki
       ? intendedWidth(rawRows.slice(start, SAMPLE_ROWS), headed)
@@ -48,7 +50,7 @@ export async function readTable(text: string, checkpoint: Checkpoint, given?: st
     firstRowIsHeader: headed,
     declaredNames: trimmed(preamble.columns?.split(delimiter) ?? []),
     reserved: preamble.reserved,
-    markup: preamble.html ? 'ankiHtml' : preamble.fromAnki ? 'ankiText' : 'none',
+    markup: (preamble.html ?? isHtml(top)) ? 'ankiHtml' : preamble.fromAnki ? 'ankiText' : 'none',
     delimiter,
   };
 }
@@ -57,32 +59,13 @@ function trimmed(cells: string[]): string[] {
   return cells.map((cell) => cell.trim());
 }
 
-/** Where the table starts, below any titles, and whether it starts with a header. */
-function findStart(top: string[][]): { start: number; headed: boolean } {
-  const filled = top.map((cells) => countOf(cells, Boolean));
-  const first = Math.max(
-    filled.findIndex((count) => count >= 2),
-    0,
+/** Older Anki exports don't declare their HTML. Cards that teach HTML have tags that stand alone. */
+function isHtml(top: string[][]): boolean {
+  const markup = /\[sound:|<hr id=answer>|[^\s"'`](<br ?\/?>|&nbsp;)[^\s"'`]/;
+  return (
+    shareOf(top, (cells) => cells.some((cell) => markup.test(cell))) > 0.1 &&
+    !top.some((cells) => cells.some((cell) => /^<(?!br)\w+>$/.test(cell)))
   );
-  // A title that holds the delimiter looks like a card, so a header below one must be beyond doubt.
-  const lower = top.slice(0, MAX_TITLE_ROWS).findIndex((cells, index) => {
-    const roles = cells.map(columnRoleOf);
-    const plain = roles.includes('front') && roles.includes('back');
-    return index > first && namesColumns(cells) && (filled[index - 1] === 0 || (plain && index <= first + 2));
-  });
-  if (first <= MAX_TITLE_ROWS && namesColumns(top[first] ?? [])) return { start: first, headed: true };
-  if (lower >= 0) return { start: lower, headed: true };
-  if (labelsNumbers(top.slice(first))) return { start: first, headed: true };
-  // With no header, a lone cell is a title only if a blank row sets it off. Otherwise it lacks its back.
-  return { start: first <= MAX_TITLE_ROWS ? filled.slice(0, first).lastIndexOf(0) + 1 : 0, headed: false };
-}
-
-/** Whether the first row is all short labels, one of them over a column of numbers. */
-function labelsNumbers([first = [], ...rest]: string[][]): boolean {
-  const body = rest.filter((cells) => cells.some(Boolean));
-  const overNumbers = (_: string, column: number): boolean =>
-    body.every((cells) => /^[\d.,]+$/.test(cells[column] ?? ''));
-  return body.length >= 5 && first.every((cell) => /^[^\d?]{0,30}$/.test(cell)) && first.some(overNumbers);
 }
 
 /** Whether pairs were lined up by hand, with more tabs after the short fronts. */

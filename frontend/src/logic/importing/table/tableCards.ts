@@ -6,17 +6,23 @@ import { keepSiblingsApart, type Sibling } from '../anki/siblings';
 import { keepOrSkip, refuseTooManyRows, textCard, type Imported } from '../imported';
 import { eachPaced } from '../pacing';
 import type { Mapping } from './columns';
+import { choiceReader } from './optionColumns';
 import type { Table } from './table';
 
 const PLAIN_TEXT: Record<Table['markup'], (cell: string) => string> = {
   none: (cell) => cell,
   ankiText: (cell) => withoutMediaTags(cell).trim(),
-  ankiHtml: (cell) => readHtml(cell).text,
+  ankiHtml: (cell) => {
+    // In an export of cards, the back repeats the question above a divider.
+    const { text, linesAboveDivider } = readHtml(cell);
+    return linesAboveDivider ? text.split('\n').slice(linesAboveDivider).join('\n') : text;
+  },
 };
 
 export async function tableCards(table: Table, mapping: Mapping, checkpoint: Checkpoint): Promise<Imported> {
   const plain = PLAIN_TEXT[table.markup];
   const header = table.firstRowIsHeader ? table.rows[0] : undefined;
+  const sidesOf = choiceReader(table, mapping, plain);
   const imported: Imported = { cards: [], skipped: 0 };
   const rowOfCard: number[] = [];
   let hasSiblings = false;
@@ -28,7 +34,7 @@ export async function tableCards(table: Table, mapping: Mapping, checkpoint: Che
     const back = plain(cells[mapping.back] ?? '');
     const example = mapping.example === null ? '' : plain(cells[mapping.example] ?? '');
     const gaps = clozeNumbers(front);
-    if (gaps.length === 0) keepOrSkip(imported, textCard(plain(front), back, example));
+    if (gaps.length === 0) keepOrSkip(imported, textCard(...sidesOf(plain(front), back, cells), example));
     for (const gap of gaps) {
       const sentence = plain(renderCloze(front, gap, 'answer'));
       keepOrSkip(

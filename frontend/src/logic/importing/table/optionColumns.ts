@@ -1,0 +1,44 @@
+import { resolveLetters, withOptions } from '../choices';
+import { columnsOf, type Mapping } from './columns';
+import type { Table } from './table';
+
+type SidesOf = (question: string, answer: string, cells: string[]) => [front: string, back: string];
+
+/** In a sheet of multiple-choice questions, the options join the front and the back names the right one. */
+export function choiceReader(table: Table, mapping: Mapping, plain: (cell: string) => string): SidesOf {
+  const all = columnsOf(table);
+  const columns = all.filter(
+    ({ role, index }) => role === 'option' && index !== mapping.front && index !== mapping.back,
+  );
+  if (columns.length < 2) return (question, answer) => [question, answer];
+  const base = countingBase(all.find(({ index }) => index === mapping.back)?.cells ?? [], columns.length);
+
+  return (question, answer, cells) => {
+    const options = columns.map(({ index }, place) => ({
+      letter: String.fromCharCode(65 + place),
+      text: plain(cells[index] ?? ''),
+      ticked: false,
+    }));
+    const numbered = base === null || !answer ? undefined : options[Number(answer) - base]?.text;
+    const back = numbered || resolveLetters(answer, options);
+    // Columns of wrong answers alone are no help on the front.
+    const isChoice =
+      question && (back !== answer || /^\d$/.test(back) || options.some(({ text }) => text === back));
+    return [
+      isChoice
+        ? withOptions(
+            question,
+            options.filter(({ text }) => text),
+          )
+        : question,
+      back,
+    ];
+  };
+}
+
+/** Whether answers given by number count from 0 or from 1. Null if they are not numbers, or don't tell. */
+function countingBase(answers: string[], options: number): number | null {
+  if (!answers.every((answer) => Number(answer) <= options)) return null;
+  const [fromZero, fromOne] = [answers.includes('0'), answers.includes(String(options))];
+  return fromZero === fromOne ? null : Number(fromOne);
+}
