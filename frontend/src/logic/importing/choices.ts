@@ -17,7 +17,9 @@ export const TICK =
 
 /** The options on a line, if the first of them is number `index` (0 for A). There may be several: "a) red b) blue". */
 export function optionsIn(text: string, index: number, marked = false): Option[] {
-  const [, letter = '', rest = ''] = OPTION.exec(text) ?? [];
+  const found = OPTION.exec(text);
+  if (!found) return [];
+  const [, letter = '', rest = ''] = found;
   const alphabet = ALPHABETS.find((letters) => letters[index] === letter.toLowerCase());
   if (!alphabet) return [];
   const label = text.slice(0, text.length - rest.length).trim();

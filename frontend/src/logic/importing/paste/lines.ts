@@ -66,12 +66,13 @@ function unfolded(text: string): string {
 function readLine(raw: string, trimmed: string, fenced: boolean, afterGap: boolean): Line {
   const heading = HEADING.exec(trimmed)?.[0] ?? '';
   const plain = withoutEmphasis(trimmed.slice(heading.length)).trim();
-  const [marker = '', digits] = MARKER.exec(plain) ?? QUESTION_NUMBER.exec(plain) ?? [];
+  const found = MARKER.exec(plain) ?? QUESTION_NUMBER.exec(plain);
+  const marker = found?.[0] ?? '';
   return {
     raw,
     text: plain.slice(marker.length),
     marker,
-    number: digits ? Number(digits) : null,
+    number: found?.[1] ? Number(found[1]) : null,
     indent: raw.length - raw.trimStart().length,
     heading: heading !== '',
     fenced,

@@ -86,7 +86,7 @@ export async function readItems(lines: Line[], checkpoint: Checkpoint): Promise<
 
   function takeOptions(line: Line): boolean {
     if (item.answer || item.question.length === 0) return false;
-    const ticked = TICK.test(line.marker);
+    const ticked = line.marker !== '' && TICK.test(line.marker);
     const options = optionsIn(line.text, item.options.length, ticked || line.raw.trimEnd().endsWith('**'));
     // A lone "A." is an answer's label.
     const isList = item.options.length + options.length > 1 || optionsIn(next?.text ?? '', 1).length > 0;
