@@ -106,6 +106,26 @@ test('the last card slides away, and its window goes even if the animation stops
   expect(app.phone.state).toMatchObject({ layout: null, drawing: false });
 });
 
+test('a stage that never springs back goes at the next tick', async () => {
+  const app = await startWholePhone();
+  app.pager.touch('catcher', 500);
+  app.pager.drag('catcher', 450);
+  app.tick(5000);
+  expect(app.phone.state.layout.stage.shown).toBe(true);
+  app.pager.release('catcher', 0);
+  app.tick();
+  expect(app.phone.state.layout.stage.shown).toBe(false);
+});
+
+test('a touch whose end was lost does not leave the stage up', async () => {
+  const app = await startWholePhone();
+  app.pager.touch('catcher', 500);
+  app.pager.drag('catcher', 450);
+  app.drag(0, null);
+  app.land();
+  expect([app.phone.state.layout.stage.shown, app.motion.at]).toEqual([false, 0]);
+});
+
 test('a waiting cow asks for no frames, also when its card is loaded again', async () => {
   const app = await startWholePhone();
   for (let second = 0; second < 5; second += 1) app.tick();

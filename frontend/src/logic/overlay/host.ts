@@ -40,7 +40,7 @@ export function createOverlayHost(device: Device): OverlayHost & OverlayControls
     departing: null,
     screen: NO_SCREEN,
   });
-  const until = { moo: 0, draw: 0, departure: 0, aside: 0 };
+  const until = { moo: 0, draw: 0, glide: 0, aside: 0 };
   let snapshot: Snapshot | null = null;
   let isLifted = false;
   let swipeDirection: 1 | -1 | null = null;
@@ -98,7 +98,7 @@ export function createOverlayHost(device: Device): OverlayHost & OverlayControls
       const { mooing, departing } = view.get();
       if (mooing && device.uptimeMs() >= until.moo) update({ mooing: false });
       // No window waits for an animation that has stopped.
-      if (departing && device.uptimeMs() >= until.departure) settle();
+      if ((departing || isLifted) && device.uptimeMs() >= until.glide) settle();
       syncDevice();
     }
   });
@@ -124,11 +124,12 @@ export function createOverlayHost(device: Device): OverlayHost & OverlayControls
     dismiss() {
       const { current } = view.get();
       if (!current) return;
-      until.departure = device.uptimeMs() + DRAW_MS;
+      until.glide = device.uptimeMs() + DRAW_MS;
       const departing = swipeDirection && { slide: current, direction: swipeDirection };
       update({ current: null, previous: null, next: null, departing });
     },
     send(event) {
+      if (event.type === 'finger' && !event.down) until.glide = device.uptimeMs() + DRAW_MS;
       if (event.type === 'swipeUp' || event.type === 'swipeDown')
         swipeDirection = event.type === 'swipeUp' ? 1 : -1;
       events.emit(event);
@@ -136,6 +137,7 @@ export function createOverlayHost(device: Device): OverlayHost & OverlayControls
     },
     lift() {
       isLifted = true;
+      until.glide = Infinity;
       syncDevice();
     },
     stepAside() {

@@ -80,6 +80,8 @@ export function createPager(overlay: OverlayControls, motion: Motion, onCommit: 
       // Said first, since the loop's answer may change what there is to hold.
       overlay.send({ type: 'finger', down: true });
       if (surface === 'cow') overlay.send({ type: 'cowPressed' });
+      // If the last touch never ended, the cards are still where it left them.
+      if (finger) comeToRest();
       finger = { surface, startY: y, distance: 0, reach: 0, from: null };
     },
     drag(surface, y) {
