@@ -4,4 +4,7 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite loads SQLite as WebAssembly in a browser.
 config.resolver.assetExts.push('wasm');
 
+// The cache is shared by all checkouts, and Expo keeps a DOM component's absolute path in it.
+config.cacheVersion += __dirname;
+
 module.exports = config;
