@@ -58,6 +58,36 @@ test('a second tab says that the app is open elsewhere, and takes over when the 
   await expect(second.getByText('Next break in 10:00')).toBeVisible();
 });
 
+test('a double tap on Save makes one deck, and does not cancel it', async ({ phone, page }) => {
+  await phone.setUp();
+  await phone.tab('Decks');
+  await phone.press('Import file');
+  await phone.chooseFile(
+    'big.csv',
+    Array.from({ length: 20_000 }, (_, row) => `front ${row},back`).join('\n'),
+  );
+  await phone.button(/^Save/).dblclick({ delay: 60 });
+  await expect(page.getByRole('switch', { name: 'in the session' })).toHaveCount(1, { timeout: 60_000 });
+});
+
+test('with many decks and a long name, the newest deck and the ways to add stay in view', async ({
+  phone,
+}) => {
+  await phone.setUp();
+  for (let deck = 1; deck <= 8; deck += 1) await phone.paste('la vaca - the cow', `Deck ${deck}`);
+  await phone.paste('la vaca - the cow', 'A very long name. '.repeat(30).trim());
+  await expect(phone.button('Paste text')).toBeInViewport({ ratio: 1 });
+  await expect(phone.button(/^A very long/)).toBeInViewport({ ratio: 1 });
+});
+
+test('Permissions goes back to where it was opened from', async ({ phone }) => {
+  await phone.setUp();
+  await phone.tab('Settings');
+  await phone.press('Permissions');
+  await phone.press('Back');
+  await expect(phone.button('Reset progress')).toBeVisible();
+});
+
 test.describe('with a deck', () => {
   test.beforeEach(async ({ phone }) => {
     await phone.setUp();
@@ -87,6 +117,15 @@ test.describe('with a deck', () => {
     await phone.press('Delete the card');
     await phone.press('Delete');
     await expect(phone.text('No card matches')).toBeVisible();
+  });
+
+  test('a row answers a tap on its title and on its arrow', async ({ phone, page }) => {
+    await phone.tab('Home');
+    await phone.text('Pause breaks').click();
+    await expect(phone.text('Breaks are paused')).toBeVisible();
+    const row = await phone.button(/^Words/).boundingBox();
+    await page.mouse.click(row.x + row.width + 20, row.y + row.height / 2);
+    await expect(phone.button('Add a card')).toBeVisible();
   });
 
   test('a write that fails shows why, and keeps what was typed', async ({ phone, page }) => {

@@ -3,9 +3,8 @@ import { useCallback, useState, type ReactElement } from 'react';
 import Field from '../components/Field';
 import List from '../components/List';
 import Notice from '../components/Notice';
-import Row from '../components/Row';
 import Screen from '../components/Screen';
-import Toggle from '../components/Toggle';
+import ToggleRow from '../components/ToggleRow';
 import { useJob } from '../components/useJob';
 import { useObservable } from '../components/useObservable';
 import { useServices } from '../components/useServices';
@@ -28,7 +27,8 @@ export default function Apps(): ReactElement {
         isFeed(packageId) ? 0 : chosen.some((app) => app.packageId === packageId) ? 1 : 2;
       void run(async () => {
         const installed = await installedApps.list();
-        setApps([...installed].sort((a, b) => rank(a) - rank(b) || a.label.localeCompare(b.label)));
+        const alphabet = new Intl.Collator();
+        setApps([...installed].sort((a, b) => rank(a) - rank(b) || alphabet.compare(a.label, b.label)));
       });
     }, [installedApps, settings, run]),
   );
@@ -56,18 +56,13 @@ export default function Apps(): ReactElement {
             />
           </>
         }
-        empty={apps ? 'No app matches. Try another name.' : 'Looking for your apps…'}
+        empty={apps ? 'No app matches. Try another name.' : error ? undefined : 'Looking for your apps…'}
         renderItem={({ item: app }) => (
-          <Row
+          <ToggleRow
             title={app.label}
             detail={isFeed(app.packageId) ? 'video screen only' : undefined}
-            action={
-              <Toggle
-                label={app.label}
-                value={watchedApps.some(({ packageId, enabled }) => enabled && packageId === app.packageId)}
-                onChange={(isOn) => run(() => settings.setWatched(app, isOn))}
-              />
-            }
+            value={watchedApps.some(({ packageId, enabled }) => enabled && packageId === app.packageId)}
+            onChange={(isOn) => run(() => settings.setWatched(app, isOn))}
           />
         )}
       />

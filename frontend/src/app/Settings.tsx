@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import Button from '../components/Button';
 import ConfirmDialog from '../components/ConfirmDialog';
 import Notice from '../components/Notice';
@@ -28,6 +29,9 @@ export default function Settings(): ReactElement {
   const [wasReset, setWasReset] = useState(false);
   const job = useJob();
   const choose = (changes: Partial<Choices>): void => void job.run(() => services.settings.update(changes));
+
+  // A tab stays mounted, and the notice is untrue after the next break.
+  useFocusEffect(useCallback(() => () => setWasReset(false), []));
 
   async function resetProgress(): Promise<void> {
     setAsking(null);

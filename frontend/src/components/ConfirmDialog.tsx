@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import Button from './Button';
 import Panel from './Panel';
@@ -14,6 +14,8 @@ type Props = {
   onCancel: () => void;
 };
 
+const DOUBLE_TAP_MS = 300;
+
 /** Asks before something is lost. It shows for as long as it is mounted. */
 export default function ConfirmDialog({
   title,
@@ -23,6 +25,13 @@ export default function ConfirmDialog({
   onConfirm,
   onCancel,
 }: Props): ReactElement {
+  // The second tap of a double tap on "Delete" must not answer the question.
+  const [takesTaps, setTakesTaps] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setTakesTaps, DOUBLE_TAP_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Modal
       transparent
@@ -31,12 +40,18 @@ export default function ConfirmDialog({
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centre}
+      >
         <Panel style={styles.dialog}>
-          <Words kind="heading">{title}</Words>
+          <Words kind="heading" numberOfLines={5}>
+            {title}
+          </Words>
           <Words>{message}</Words>
           <Button title={cancelTitle} onPress={onCancel} />
-          <Button kind="danger" title={confirmTitle} onPress={onConfirm} />
+          <Button kind="danger" title={confirmTitle} onPress={onConfirm} style={!takesTaps && styles.deaf} />
         </Panel>
       </ScrollView>
     </Modal>
@@ -44,6 +59,7 @@ export default function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
+  deaf: { pointerEvents: 'none' },
   scrim: { backgroundColor: colors.scrim },
   centre: { flexGrow: 1, padding: 24, alignItems: 'center', justifyContent: 'center' },
   dialog: { width: '100%', maxWidth: 360, padding: 20, borderWidth: 1, borderColor: colors.line },

@@ -19,7 +19,7 @@ export default function Field({ label, error, hideLabel, lang, style, ...input }
         {...input}
       />
       {!!error && (
-        <Words role="alert" style={styles.error}>
+        <Words role="alert" aria-live="polite" style={styles.error}>
           {error}
         </Words>
       )}

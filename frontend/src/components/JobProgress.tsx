@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Button from './Button';
 import Notice from './Notice';
 import Panel from './Panel';
@@ -12,10 +13,17 @@ type Props = { job: Job; label: string };
 export default function JobProgress({ job, label }: Props): ReactElement {
   if (!job.busy) return <Notice text={job.error} />;
   return (
-    <Panel>
-      <Words>{label}</Words>
-      <ProgressBar label={label} value={job.progress} />
+    <Panel style={styles.panel}>
+      <View style={styles.progress}>
+        <Words>{label}</Words>
+        <ProgressBar label={label} value={job.progress} />
+      </View>
       <Button kind="quiet" title="Cancel" onPress={job.cancel} />
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  progress: { flexGrow: 1, flexBasis: 150, gap: 8 },
+});

@@ -10,6 +10,8 @@ export default function List<Item>({ header, footer, empty, ...list }: Props<Ite
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
+      // On by default on Android, where a field in the header then loses focus as it scrolls away.
+      removeClippedSubviews={false}
       initialNumToRender={8}
       windowSize={5}
       contentContainerStyle={styles.rows}

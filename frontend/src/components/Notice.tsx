@@ -16,7 +16,7 @@ type Props = {
 export default function Notice({ text, title, kind = 'error', action }: Props): ReactElement | null {
   if (!text) return null;
   return (
-    <Panel role={kind === 'error' ? 'alert' : 'status'} style={styles[kind]}>
+    <Panel role={kind === 'error' ? 'alert' : 'status'} aria-live="polite" style={styles[kind]}>
       {title && <Words kind="strong">{title}</Words>}
       <Words>{text}</Words>
       {action && <Button {...action} />}

@@ -9,6 +9,7 @@ export default function ProgressBar({ label, value }: Props): ReactElement {
   const percent = Math.min(100, Math.max(0, value * 100));
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -55,7 +55,13 @@ export default function Row({
       ) : (
         <View style={styles.text}>{text}</View>
       )}
-      {action && <View style={styles.action}>{action}</View>}
+      {action && !onPress && <View style={styles.action}>{action}</View>}
+      {action && onPress && (
+        // A touch on an icon is a touch on the row. A control of its own takes the touch first.
+        <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.action}>
+          {action}
+        </Pressable>
+      )}
     </View>
   );
 }

@@ -1,39 +1,25 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, touchTarget } from './theme';
+import { Pressable, StyleSheet } from 'react-native';
+import Switch from './Switch';
+import { touchTarget } from './theme';
 
-type Props = { label: string; value: boolean; onChange: (value: boolean) => void; disabled?: boolean };
+type Props = { label: string; value: boolean; onChange: (value: boolean) => void };
 
-/** A switch for a light surface. The platform's own is smaller than a thumb. */
-export default function Toggle({ label, value, onChange, disabled }: Props): ReactElement {
+/** A switch at the side of a row that does something else. The platform's own is smaller than a thumb. */
+export default function Toggle({ label, value, onChange }: Props): ReactElement {
   return (
     <Pressable
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={() => onChange(!value)}
-      style={({ pressed }) => [styles.target, (pressed || disabled) && styles.faded]}
+      style={styles.target}
     >
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={[styles.thumb, value && styles.thumbOn]} />
-      </View>
+      {({ pressed }) => <Switch isOn={value} faded={pressed} />}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { width: 64, minHeight: touchTarget, alignItems: 'center', justifyContent: 'center' },
-  faded: { opacity: 0.5 },
-  track: {
-    width: 50,
-    height: 30,
-    padding: 4,
-    borderRadius: 15,
-    borderWidth: 2,
-    borderColor: colors.mutedOnSurface,
-  },
-  trackOn: { alignItems: 'flex-end', borderColor: colors.onSurface, backgroundColor: colors.teal },
-  thumb: { width: 18, height: 18, borderRadius: 9, backgroundColor: colors.mutedOnSurface },
-  thumbOn: { backgroundColor: colors.onSurface },
+  target: { flexGrow: 1, minHeight: touchTarget, justifyContent: 'center' },
 });

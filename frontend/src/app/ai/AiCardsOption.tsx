@@ -1,14 +1,13 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
 import ProgressBar from '../../components/ProgressBar';
-import Row from '../../components/Row';
-import Toggle from '../../components/Toggle';
+import ToggleRow from '../../components/ToggleRow';
 import Words from '../../components/Words';
 import { findAiLanguage } from '../../logic/ai/languages';
 import { NOT_READY, UNSUPPORTED_LANGUAGE } from '../../logic/ai/localModel';
-import { choosePassages, type Passage } from '../../logic/ai/passages';
+import type { Passage } from '../../logic/ai/passages';
 import { counted } from '../../logic/common/wording';
 import type { DraftCard } from '../../logic/library/model';
 import { useRoutes } from '../routes';
@@ -29,42 +28,41 @@ const NO_PROSE = 'This PDF has too little running text for the AI.';
 export default function AiCardsOption({ lang, passages, onCards, onBusy }: Props): ReactElement {
   const navigation = useRoutes();
   const [model, modelJob] = useModelState();
-  const { chosen, available } = useMemo(() => choosePassages(passages), [passages]);
-  const [run, switchTo] = useAiCards({ lang, passages: chosen, onCards, onBusy });
+  const { run, choice, switchTo } = useAiCards({ lang, passages, onCards, onBusy });
 
   function obstacle(): string | undefined {
     if (!findAiLanguage(lang)) return UNSUPPORTED_LANGUAGE;
     if (model.status === 'unknown') return 'Looking for the AI model…';
     if (model.status !== 'ready') return NOT_READY;
-    return available === 0 ? NO_PROSE : undefined;
+    return choice?.available === 0 ? NO_PROSE : undefined;
   }
 
   const reason = obstacle();
   const on = run.status === 'writing' || run.status === 'written';
   const scope =
-    chosen.length < available
-      ? `Reads ${chosen.length} of the ${available} passages, spread through the PDF. It can take several minutes.`
+    choice && choice.chosen.length < choice.available
+      ? `Reads ${choice.chosen.length} of the ${choice.available} passages, spread through the PDF. It can take several minutes.`
       : 'Runs on this phone. It can take a few minutes.';
 
   return (
     <>
-      <Row
+      <ToggleRow
         title={TITLE}
         detail={reason ?? scope}
-        action={
-          <Toggle label={TITLE} value={on} disabled={!on && reason !== undefined} onChange={switchTo} />
-        }
+        value={on}
+        disabled={!on && reason !== undefined}
+        onChange={switchTo}
       />
       <Notice text={modelJob.error} />
       {reason === NOT_READY && (
         <Button kind="quiet" title="Get the AI model" onPress={() => navigation.navigate('AiModel')} />
       )}
-      {run.status === 'writing' && (
+      {run.status === 'writing' && choice && (
         <Panel>
           <Words>
-            The AI is reading passage {run.passagesDone + 1} of {chosen.length}
+            The AI is reading passage {run.passagesDone + 1} of {choice.chosen.length}
           </Words>
-          <ProgressBar label="AI progress" value={run.passagesDone / chosen.length} />
+          <ProgressBar label="AI progress" value={run.passagesDone / choice.chosen.length} />
           <Button kind="quiet" title="Cancel AI cards" onPress={() => switchTo(false)} />
         </Panel>
       )}

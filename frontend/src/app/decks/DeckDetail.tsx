@@ -39,7 +39,9 @@ export default function DeckDetail({ navigation, route }: RouteProps<'DeckDetail
 
   const header = (
     <>
-      <Words kind="heading">{deck.name}</Words>
+      <Words kind="heading" numberOfLines={4}>
+        {deck.name}
+      </Words>
       <View style={styles.summary}>
         <Words style={styles.count}>{counted(deck.cardCount, 'card')}</Words>
         <IconButton

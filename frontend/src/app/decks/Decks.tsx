@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import Button from '../../components/Button';
 import List from '../../components/List';
 import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
@@ -15,6 +14,7 @@ import { counted } from '../../logic/common/wording';
 import type { Deck, DeckSource } from '../../logic/library/model';
 import { useRoutes } from '../routes';
 import DeleteDeckDialog from './DeleteDeckDialog';
+import WaysToAdd from './WaysToAdd';
 
 const SOURCES: Record<DeckSource, string> = {
   language: 'Language',
@@ -24,13 +24,6 @@ const SOURCES: Record<DeckSource, string> = {
   anki: 'Anki',
   paste: 'Pasted',
 };
-
-const WAYS_TO_ADD = [
-  { route: 'LanguagePicker', title: 'Add language deck', icon: 'language' },
-  { route: 'PdfImport', title: 'From PDF', icon: 'document-text' },
-  { route: 'FileImport', title: 'Import file', icon: 'folder-open' },
-  { route: 'PasteImport', title: 'Paste text', icon: 'clipboard' },
-] as const;
 
 export default function Decks(): ReactElement {
   const { library } = useServices();
@@ -43,22 +36,25 @@ export default function Decks(): ReactElement {
   return (
     <Screen title="Decks" striped scrolls={false} footer={job.error && <Notice text={job.error} />}>
       <List
-        data={decks}
+        // Newest first, so that a deck just made is in view.
+        data={[...decks].reverse()}
         keyExtractor={(deck) => deck.id}
         header={
-          <Panel>
-            <Words>
-              {isEmpty
-                ? 'No decks yet. Add one, and the cow has something to bring.'
-                : 'Decks that are switched on take turns in your breaks. Swipe one sideways to delete it.'}
-            </Words>
-          </Panel>
+          <>
+            {isEmpty && (
+              <Panel>
+                <Words>No decks yet. Add one, and the cow has something to bring.</Words>
+              </Panel>
+            )}
+            <WaysToAdd compact={!isEmpty} />
+          </>
         }
         renderItem={({ item: deck }) => (
           <SwipeToDelete onDelete={() => setDoomed(deck)}>
             {(isDragged) => (
               <Row
                 title={deck.name}
+                lines={3}
                 detail={`${SOURCES[deck.source]} · ${counted(deck.cardCount, 'card')}`}
                 onPress={() => !isDragged && navigation.navigate('DeckDetail', { deckId: deck.id })}
                 accessibilityActions={[{ name: 'delete', label: 'Delete the deck' }]}
@@ -74,15 +70,15 @@ export default function Decks(): ReactElement {
             )}
           </SwipeToDelete>
         )}
-        footer={WAYS_TO_ADD.map(({ route, title, icon }, index) => (
-          <Button
-            key={route}
-            kind={!isEmpty ? 'quiet' : index === 0 ? 'primary' : 'plain'}
-            icon={icon}
-            title={title}
-            onPress={() => navigation.navigate(route)}
-          />
-        ))}
+        footer={
+          !isEmpty && (
+            <Panel>
+              <Words>
+                Decks that are switched on take turns in your breaks. Swipe one sideways to delete it.
+              </Words>
+            </Panel>
+          )
+        }
       />
       {doomed && <DeleteDeckDialog deck={doomed} job={job} onClose={() => setDoomed(null)} />}
     </Screen>

@@ -28,14 +28,13 @@ export default function SaveDeckForm({ draft, disabled }: Props): ReactElement {
     <>
       {!saving.busy && <Field label="Deck name" value={name} onChangeText={setTypedName} />}
       <JobProgress job={saving} label="Saving…" />
-      {!saving.busy && (
-        <Button
-          kind="primary"
-          title={`Save ${counted(draft.cards.length, 'card')}`}
-          disabled={disabled || draft.cards.length === 0}
-          onPress={save}
-        />
-      )}
+      {/* Stays in its place while saving, or the second tap of a double tap would land on Cancel. */}
+      <Button
+        kind="primary"
+        title={`Save ${counted(draft.cards.length, 'card')}`}
+        disabled={disabled || saving.busy || draft.cards.length === 0}
+        onPress={save}
+      />
     </>
   );
 }

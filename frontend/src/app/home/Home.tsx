@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import Toggle from '../../components/Toggle';
+import ToggleRow from '../../components/ToggleRow';
 import { useJob } from '../../components/useJob';
 import { useObservable } from '../../components/useObservable';
 import { useServices } from '../../components/useServices';
@@ -46,15 +45,10 @@ export default function Home(): ReactElement {
         />
       )}
       <NextBreak />
-      <Row
+      <ToggleRow
         title="Pause breaks"
-        action={
-          <Toggle
-            label="Pause breaks"
-            value={paused}
-            onChange={(isOn) => saving.run(() => services.settings.update({ paused: isOn }))}
-          />
-        }
+        value={paused}
+        onChange={(isOn) => saving.run(() => services.settings.update({ paused: isOn }))}
       />
       <Notice text={saving.error} />
       {hasCards && <SessionDecks decks={decks} />}

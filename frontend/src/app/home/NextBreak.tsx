@@ -13,11 +13,12 @@ import { counted, minutesAndSeconds } from '../../logic/common/wording';
 export default function NextBreak(): ReactElement {
   const services = useServices();
   const { status, accumulatedSec, cardsShown } = useWhileInFront(services.progress);
-  const { intervalMin, paused } = useObservable(services.settings);
+  const { intervalMin, paused, watchedApps } = useObservable(services.settings);
   const interval = intervalMin * 60;
   const isDue = status !== 'counting';
   const used = isDue ? interval : accumulatedSec;
   const headline = isDue ? 'A break is due' : `Next break in ${minutesAndSeconds(interval - used)}`;
+  const apps = watchedApps.filter((app) => app.enabled).map((app) => app.label);
 
   return (
     <Panel>
@@ -32,6 +33,11 @@ export default function NextBreak(): ReactElement {
         </View>
       </View>
       <ProgressBar label="Time to the next break" value={used / interval} />
+      {apps.length > 0 && (
+        <Words kind="note" numberOfLines={3}>
+          Your apps: {apps.join(', ')}
+        </Words>
+      )}
     </Panel>
   );
 }

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import Icon from '../../components/Icon';
 import Notice from '../../components/Notice';
 import Panel from '../../components/Panel';
@@ -42,11 +42,17 @@ export default function SessionDecks({ decks }: Props): ReactElement {
     }, [library, progress, run]),
   );
 
-  const due = workload?.reduce((sum, deck) => sum + deck.due, 0);
+  const total = (kind: 'due' | 'unseen'): number =>
+    (workload ?? []).reduce((sum, deck) => sum + deck[kind], 0);
   return (
     <>
-      <Panel>
-        <Words kind="heading">In the session{due !== undefined && ` · ${counted(due, 'card')} due`}</Words>
+      <Panel style={styles.summary}>
+        <Words kind="heading">In the session</Words>
+        <Words kind="note">
+          {workload
+            ? `${counted(total('due'), 'card')} due for review · ${total('unseen').toLocaleString('en')} to learn`
+            : 'Counting…'}
+        </Words>
       </Panel>
       <Notice text={error} />
       {decks
@@ -59,6 +65,7 @@ export default function SessionDecks({ decks }: Props): ReactElement {
             <Row
               key={deck.id}
               title={deck.name}
+              lines={3}
               detail={`${counts ?? ''}${counted(deck.cardCount, 'card')}`}
               onPress={() => navigation.navigate('DeckDetail', { deckId: deck.id })}
               action={<Icon name="chevron-forward" color={colors.onSurface} />}
@@ -68,3 +75,7 @@ export default function SessionDecks({ decks }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { paddingVertical: 10, gap: 2 },
+});

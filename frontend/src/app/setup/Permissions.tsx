@@ -32,7 +32,7 @@ export default function Permissions(): ReactElement {
     </>
   );
   return (
-    <Screen title="Permissions" footer={footer}>
+    <Screen title="Permissions" onBack={navigation.goBack} footer={footer}>
       <HealthNotices />
       <PermissionPanel title="Display over other apps" status={overlayAllowed ? 'On' : 'Off'}>
         <Words>Lets the cow and the cards show on top of your apps.</Words>

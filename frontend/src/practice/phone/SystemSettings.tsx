@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import RadioGroup from '../../components/RadioGroup';
-import Row from '../../components/Row';
-import Toggle from '../../components/Toggle';
+import ToggleRow from '../../components/ToggleRow';
 import { useObservable } from '../../components/useObservable';
 import type { SimulatedDevice } from '../simulatedDevice';
 import SystemPage from './SystemPage';
@@ -30,13 +29,12 @@ export default function SystemSettings({ device }: Props): ReactElement {
   return (
     <SystemPage title="Phone settings" backLabel="Back to Swipe Study" onBack={device.openOwnApp}>
       {PERMISSIONS.map(({ name, title }) => (
-        <Row
+        <ToggleRow
           key={name}
           title={title}
           detail="Swipe Study"
-          action={
-            <Toggle label={title} value={phone[name]} onChange={(isOn) => device.change({ [name]: isOn })} />
-          }
+          value={phone[name]}
+          onChange={(isOn) => device.change({ [name]: isOn })}
         />
       ))}
       <RadioGroup
