@@ -36,6 +36,18 @@ test('Android 8 has no swipe mode, and its tutorial teaches press and swipe', as
   await expect(phone.button('Reset progress')).toBeVisible();
 });
 
+test('after the close button, the tutorial says how to get the cards back', async ({ phone, page }) => {
+  await page.goto('/');
+  await phone.button('Skip').waitFor();
+  await phone.swipe();
+  await phone.swipeFirstCard();
+  await phone.press('Close the break');
+  await expect(phone.text('Press the cow, then swipe up')).toBeVisible();
+  await phone.cow.click();
+  await phone.swipeFirstCard();
+  await expect(phone.text('Step 3 of 4')).toBeVisible();
+});
+
 test('apps can be searched', async ({ phone, page }) => {
   await phone.setUp();
   await phone.tab('Apps');
@@ -153,6 +165,25 @@ test.describe('with a deck', () => {
     await swipeRow();
     await phone.press('Delete');
     await expect(phone.text('No decks yet')).toBeVisible();
+  });
+
+  test('a double tap on Delete, which opens a card behind it, still ends in Decks', async ({ phone }) => {
+    await phone.press(/^Words/);
+    await phone.press('Delete the deck');
+    await phone.button('Delete').dblclick();
+    await expect(phone.text('No decks yet')).toBeVisible();
+  });
+
+  test('a new name is not lost by going back', async ({ phone, page }) => {
+    await phone.press(/^Words/);
+    await phone.press('Rename the deck');
+    await page.getByRole('textbox', { name: 'Deck name' }).fill('Spanish');
+    await phone.press('Back');
+    await phone.press('Keep editing');
+    await phone.press('Save the name');
+    await expect(page.getByRole('heading', { name: 'Spanish' })).toBeVisible();
+    await phone.press('Back');
+    await expect(phone.button(/^Spanish/)).toBeVisible();
   });
 
   test('reset keeps the decks, and deleting all data is a fresh install', async ({ phone, page }) => {

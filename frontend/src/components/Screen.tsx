@@ -48,7 +48,12 @@ export default function Screen({
           <Backdrop size={HEADER_HEIGHT} />
           <View style={[column, styles.header, onBack && styles.headerWithBack]}>
             {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
-            <Text role="heading" style={[styles.title, { fontSize: sized(width, 0.07, 28) }]}>
+            <Text
+              role="heading"
+              // Larger still, a one-word title breaks in the middle.
+              maxFontSizeMultiplier={1.5}
+              style={[styles.title, { fontSize: sized(width, 0.07, 28) }]}
+            >
               {title}
             </Text>
           </View>

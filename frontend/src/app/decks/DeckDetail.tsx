@@ -13,6 +13,7 @@ import { useObservable } from '../../components/useObservable';
 import { useServices } from '../../components/useServices';
 import Words from '../../components/Words';
 import { counted } from '../../logic/common/wording';
+import DiscardGuard from '../DiscardGuard';
 import type { RouteProps } from '../routes';
 import DeleteDeckDialog from './DeleteDeckDialog';
 import { useCardPages } from './useCardPages';
@@ -29,7 +30,8 @@ export default function DeckDetail({ navigation, route }: RouteProps<'DeckDetail
   const deleting = useJob();
 
   useEffect(() => {
-    if (!deck) navigation.goBack();
+    // Not goBack, which would close only a card that was opened while the deck was being deleted.
+    if (!deck) navigation.popTo('Tabs');
   }, [deck, navigation]);
   if (!deck) return null;
 
@@ -115,6 +117,7 @@ export default function DeckDetail({ navigation, route }: RouteProps<'DeckDetail
         )}
       />
       {isDeleting && <DeleteDeckDialog deck={deck} job={deleting} onClose={() => setIsDeleting(false)} />}
+      <DiscardGuard hasUnsaved={newName !== null && newName !== deck.name} />
     </Screen>
   );
 }

@@ -1,6 +1,12 @@
 import type { Progress } from '../../logic/breaks/progress';
 
-export type TutorialState = { status: Progress['status']; hasFinishedBreak: boolean; hasExtended: boolean };
+export type TutorialState = {
+  status: Progress['status'];
+  hasFinishedBreak: boolean;
+  hasExtended: boolean;
+  /** After the close button a swipe alone brings no card. */
+  isPutOff: boolean;
+};
 
 export type TutorialStep = { number: number; title: string; text: string; isLast?: boolean };
 
@@ -9,6 +15,7 @@ export const TUTORIAL_START: TutorialState = {
   status: 'counting',
   hasFinishedBreak: false,
   hasExtended: false,
+  isPutOff: false,
 };
 
 export function afterStatus(before: TutorialState, status: Progress['status']): TutorialState {
@@ -17,15 +24,16 @@ export function afterStatus(before: TutorialState, status: Progress['status']): 
     status,
     hasFinishedBreak: before.hasFinishedBreak || status === 'counting',
     hasExtended: before.hasExtended || status === 'extended',
+    isPutOff: status === 'cowShown' && before.status !== 'counting',
   };
 }
 
 /** Follows what the user has done, so no order of touches can lose them. */
 export function stepOf(
-  { status, hasFinishedBreak, hasExtended }: TutorialState,
+  { status, hasFinishedBreak, hasExtended, isPutOff }: TutorialState,
   needsPress: boolean,
 ): TutorialStep {
-  const start = needsPress ? 'Press the cow, then swipe up' : 'Swipe up';
+  const start = needsPress || isPutOff ? 'Press the cow, then swipe up' : 'Swipe up';
   const more = (text: string): TutorialStep => ({ number: 4, title: 'Want more?', text });
   if (status === 'extended') return more('Now the cards keep coming. Tap the cow again to end the break.');
   if (hasExtended && status === 'counting') {
