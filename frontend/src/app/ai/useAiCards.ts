@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../components/useServices';
-import type { Passage } from '../../logic/ai/passages';
+import { choosePassages, type Passage, type PassageChoice } from '../../logic/ai/passages';
 import { writeCards } from '../../logic/ai/writeCards';
 import { explain } from '../../logic/common/errors';
 import type { DraftCard } from '../../logic/library/model';
@@ -18,10 +18,19 @@ type Input = {
   onBusy: (busy: boolean) => void;
 };
 
+type AiCards = {
+  run: AiRun;
+  /** Made only on switching on, since it reads the whole text. */
+  choice: PassageChoice | undefined;
+  switchTo: (on: boolean) => void;
+};
+
 /** Writes cards while switched on. Switching off, or another text or language, stops it and takes its cards back. */
-export function useAiCards({ lang, passages, onCards, onBusy }: Input): [AiRun, (on: boolean) => void] {
+export function useAiCards({ lang, passages, onCards, onBusy }: Input): AiCards {
   const { localModel } = useServices();
-  const [asked, setAsked] = useState<Pick<Input, 'lang' | 'passages'> | null>(null);
+  const [asked, setAsked] = useState<{ lang: string; passages: Passage[]; choice: PassageChoice } | null>(
+    null,
+  );
   const [run, setRun] = useState<AiRun>({ status: 'off' });
   if (asked && (asked.lang !== lang || asked.passages !== passages)) setAsked(null);
 
@@ -32,14 +41,14 @@ export function useAiCards({ lang, passages, onCards, onBusy }: Input): [AiRun, 
   });
 
   useEffect(() => {
-    if (!asked) return;
+    if (!asked || asked.choice.available === 0) return;
     const controller = new AbortController();
     const { signal } = controller;
     const tell = (next: AiRun, cards?: DraftCard[]): void => {
       if (!signal.aborted) report(next, cards);
     };
     const onProgress = (passagesDone: number): void => tell({ status: 'writing', passagesDone });
-    writeCards(localModel, { ...asked, signal, onProgress }).then(
+    writeCards(localModel, { lang: asked.lang, passages: asked.choice.chosen, signal, onProgress }).then(
       (cards) => tell({ status: 'written', cardCount: cards.length }, cards),
       (error) => tell({ status: 'failed', reason: explain(error) }),
     );
@@ -49,5 +58,7 @@ export function useAiCards({ lang, passages, onCards, onBusy }: Input): [AiRun, 
     };
   }, [asked, localModel]);
 
-  return [run, (on) => setAsked(on ? { lang, passages } : null)];
+  const switchTo = (on: boolean): void =>
+    setAsked(on ? { lang, passages, choice: choosePassages(passages) } : null);
+  return { run, choice: asked?.choice, switchTo };
 }

@@ -3,6 +3,9 @@ import { isMostlyWords, sentencesOf, tidy, weightOf } from './text';
 /** A paragraph to the line. */
 export type Passage = { page: number; text: string };
 
+/** `available` counts the passages that there were to choose from. */
+export type PassageChoice = { chosen: Passage[]; available: number };
+
 /** Sizes are in letters of an alphabet: see `weightOf`. */
 const MAX_PASSAGE = 700;
 const MIN_PASSAGE = 80;
@@ -34,7 +37,7 @@ function splitPage({ page, text }: Passage): Passage[] {
 const isProse = ({ text }: Passage): boolean => weightOf(text) >= MIN_PASSAGE && isMostlyWords(text);
 
 /** Cuts the text to the model's size. Of a long document it takes passages spread evenly from start to end. */
-export function choosePassages(source: Passage[]): { chosen: Passage[]; available: number } {
+export function choosePassages(source: Passage[]): PassageChoice {
   const all = source.flatMap(splitPage).filter(isProse);
   const count = Math.min(all.length, MAX_PASSAGES);
   const chosen = Array.from({ length: count }, (_, n) => all[Math.floor(((n + 0.5) * all.length) / count)]!);
