@@ -318,14 +318,18 @@ describe('slides', () => {
 
   test('a listing is shown as a picture, beside what is said of it', async () => {
     const page = slide('Loops', [
-      '• The body runs while the test holds',
+      '• The body of these loops runs as long as the test holds',
       'while (more) {',
       '  read();',
       '  count();',
       '}',
     ]);
     expect(await cardsOf(page)).toMatchObject([
-      { front: 'Loops', back: 'The body runs while the test holds', picture: { page: 1 } },
+      {
+        front: 'Loops',
+        back: 'The body of these loops runs as long as the test holds',
+        picture: { page: 1 },
+      },
     ]);
   });
 

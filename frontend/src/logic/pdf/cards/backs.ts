@@ -1,10 +1,9 @@
 import { areaOf, touches, union, widthOf } from '../geometry';
 import { MAX_BACK_LENGTH } from '../limits';
 import type { Region } from '../page';
-import { share, sum } from '../statistics';
-import { endsWithColon, joinSentences, joinWrapped, LOST_SIGN, sentencesOf } from '../text';
+import { sum } from '../statistics';
+import { endsWithColon, isQuestion, joinSentences, joinWrapped, LOST_SIGN, sentencesOf } from '../text';
 import type { PdfCard, Point, Topic } from './topic';
-import { NARRATION, WALKTHROUGH } from './vocabulary';
 
 /** What is left over for a further card is not worth one below this length. */
 const SHORTEST_SEQUEL = 50;
@@ -56,9 +55,10 @@ function packed(points: Point[], mostCards: number): Point[][] {
   return cards;
 }
 
-/** Drops a closing "as follows:" that nothing follows. */
+/** Drops a closing "as follows:" that nothing follows, and a question that a list leaves open. */
 function withoutLooseEnd(points: Point[]): Point[] {
   const last = points.at(-1);
+  if (points.length > 2 && last?.marker === '•' && isQuestion(last.text)) return points.slice(0, -1);
   if (!last || !endsWithColon(last.text)) return points;
   const text = joinSentences(sentencesOf(last.text).slice(0, -1));
   return text === '' ? withoutLooseEnd(points.slice(0, -1)) : [...points.slice(0, -1), { ...last, text }];
@@ -98,10 +98,7 @@ export function cardsOf({ front, page, points, pictures, mostCards }: Topic): Pd
         : undefined;
     const leadsToPicture = picture && part.filter((point) => endsWithColon(point.text)).length <= 1;
     const back = backOf(leadsToPicture ? part : withoutLooseEnd(part));
-    const isAside =
-      share(part, (point) => NARRATION.test(point.text) || WALKTHROUGH.test(point.text)) > 0.5 &&
-      part.length > 1;
-    const isRemnant = index === 0 ? back === '' : back.length < SHORTEST_SEQUEL || isAside;
+    const isRemnant = index === 0 ? back === '' : back.length < SHORTEST_SEQUEL;
     return isRemnant && !picture ? [] : [{ front, back, page: source, picture }];
   });
 }

@@ -6,7 +6,8 @@ import { fingerprint } from '../text';
 import { cardsOf } from './backs';
 import { proseTopics } from './proseTopics';
 import { slideTopics } from './slideTopics';
-import type { PdfCard } from './topic';
+import type { PdfCard, Topic } from './topic';
+import { createWorthTest } from './worth';
 
 /** `found` counts the cards before the cap. */
 export type MadeCards = { cards: PdfCard[]; found: number };
@@ -35,6 +36,8 @@ export async function makeCards({ pages, body }: Layout, pause: Pause): Promise<
         body,
         pause,
       ));
-  const cards = distinct(await flatMapPausing(topics, cardsOf, pause));
+  const isWorth = isPresentation ? createWorthTest(topics) : (): boolean => true;
+  const keptOf = (topic: Topic): PdfCard[] => cardsOf(topic).filter((card) => isWorth(card, topic));
+  const cards = distinct(await flatMapPausing(topics, keptOf, pause));
   return { cards: cards.slice(0, MAX_CARDS), found: cards.length };
 }

@@ -88,6 +88,28 @@ function wholeOf(page: LaidOutPage, paragraphs: Paragraph[], others: Block[]): R
     : undefined;
 }
 
+/** Slides are often wrapped by hand, which leaves the end of a sentence as a paragraph of its own. */
+function rejoined(paragraphs: Paragraph[]): Paragraph[] {
+  const joined: Paragraph[] = [];
+  for (const one of paragraphs) {
+    const above = joined.at(-1);
+    const goesOn =
+      above?.marker &&
+      one.marker === null &&
+      startsLowerCase(one.text) &&
+      !isCode(one) &&
+      !endsWithColon(one.text) &&
+      one.left >= above.left &&
+      /[\p{L},]$/u.test(above.text.slice(-1)) &&
+      Math.abs(above.size - one.size) < 0.5 &&
+      touches(above, one, 0, one.size);
+    if (goesOn)
+      joined[joined.length - 1] = { ...above, text: `${above.text} ${one.text}`, bottom: one.bottom };
+    else joined.push(one);
+  }
+  return joined;
+}
+
 export function slideOf(page: LaidOutPage): Slide {
   const { number, position, width, height, blocks } = page;
   const all = blocks.filter(isParagraph);
@@ -102,7 +124,11 @@ export function slideOf(page: LaidOutPage): Slide {
     PARTICULARS.test(one.text.split(':')[0]!);
   const isFinePrint = (one: Paragraph): boolean =>
     one.marker === null && one.face !== 'code' && (one.size < size * 0.72 || one.size < height / 45);
-  const paragraphs = rest.filter((one) => !isCredit(one) && !isFinePrint(one));
+  const isEcho = (one: Paragraph): boolean => fingerprint(one.text) === fingerprint(title ?? '');
+  const isSlideNumber = (one: Paragraph): boolean => one.top > height * 0.85 && /^\d{1,3}$/.test(one.text);
+  const paragraphs = rejoined(
+    rest.filter((one) => !isCredit(one) && !isFinePrint(one) && !isEcho(one) && !isSlideNumber(one)),
+  );
   // On a slide that is one picture, what OCR takes for a table is the labels of a chart.
   const isScan = rest.some((one) => one.font === SCANNED);
   const others = isScan ? [] : blocks.filter((block) => block.type !== 'paragraph');

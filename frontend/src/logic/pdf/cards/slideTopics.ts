@@ -1,3 +1,4 @@
+import { areaOf } from '../geometry';
 import type { LaidOutPage } from '../layout/blocks';
 import { isAllBold } from '../layout/paragraphs';
 import { MAX_BACK_LENGTH } from '../limits';
@@ -19,14 +20,21 @@ import {
 import { createTableReader } from './tableTopics';
 import { canBeFront, entryIn } from './terms';
 import { bareHeading, type Point, pointOf, qualified, type Topic, topicOf } from './topic';
-import { ASIDE, CLAUSE_WORD, DEPENDENT, GLOSSARY, HOUSEKEEPING, OF_WHOLE_TALK } from './vocabulary';
-import { createWorthTest, isNarrated } from './worth';
+import {
+  ASIDE,
+  CLAUSE_WORD,
+  COURSE_CODE,
+  DEPENDENT,
+  GLOSSARY,
+  HOUSEKEEPING,
+  OF_WHOLE_TALK,
+} from './vocabulary';
+import { isNarrated } from './worth';
 
-/** Both remember the slides before. */
-type Readers = {
-  readTable: ReturnType<typeof createTableReader>;
-  isWorth: ReturnType<typeof createWorthTest>;
-};
+type TableReader = ReturnType<typeof createTableReader>;
+
+/** In parts of the slide. A smaller picture with nothing said about it is an ornament. */
+const LONE_PICTURE_AREA = 0.15;
 
 /** A top-level point and the points under it. */
 type Group = { head: Paragraph; points: Point[] };
@@ -62,7 +70,7 @@ function ownTopic(
   if (ASIDE.test(label) || !canBeFront(label)) return null;
   const words = wordCount(entry?.definition ?? '') + sum(under, (point) => wordCount(point.text));
 
-  if (words < 4 || !(entry || (isSubheading(label) && isCrowded))) return null;
+  if (entry ? words < 4 : words < 8 || !isSubheading(label) || !isCrowded) return null;
   const topic = topicOf(qualified(context, label), head.page, entry?.definition);
   const shallowest = Math.min(...under.map((point) => point.depth));
   topic.points.push(
@@ -71,11 +79,11 @@ function ownTopic(
   return topic;
 }
 
-function topicsOn(slide: Slide, title: string, { readTable, isWorth }: Readers): Topic[] {
+function topicsOn(slide: Slide, title: string, readTable: TableReader): Topic[] {
   if (slide.whole) {
     const points = groupsOf(slide.paragraphs.filter(isCommentary)).flatMap((group) => group.points);
     const topic = { ...topicOf(title, slide.page), points, pictures: [slide.whole] };
-    return title !== '' && isWorth(topic, slide) ? [topic] : [];
+    return title !== '' && points.length > 0 ? [topic] : [];
   }
   const context = GLOSSARY.test(slide.title) ? undefined : title;
   const groups = groupsOf(withoutLabels(slide.paragraphs));
@@ -86,7 +94,7 @@ function topicsOn(slide: Slide, title: string, { readTable, isWorth }: Readers):
   const splits = isCrowded || title === '' || candidates.filter(Boolean).length > 1;
   const own = splits ? candidates.filter((topic) => topic !== null) : [];
 
-  const main = topicOf(title, slide.page, '', /\bexample/i.test(title) ? 1 : 2);
+  const main = topicOf(title, slide.page, '', 2);
   main.points = groups.flatMap((group, index) => (splits && candidates[index] ? [] : group.points));
   const rows = slide.others.flatMap((block) => {
     const topics = block.type === 'table' ? readTable(block, context) : [];
@@ -96,11 +104,10 @@ function topicsOn(slide: Slide, title: string, { readTable, isWorth }: Readers):
     return [];
   });
   const words = sum(main.points, (point) => wordCount(point.text));
-  const onlyAsks =
-    isQuestion(main.points.at(-1)?.text ?? '') &&
-    share(main.points, (point) => isQuestion(point.text)) >= 0.5;
-  const isThin = words < (own.length + rows.length > 0 ? 10 : 4) && main.pictures.length === 0;
-  return [...(title === '' || isThin || onlyAsks || !isWorth(main, slide) ? [] : [main]), ...own, ...rows];
+  const shows = words === 0 && main.pictures.some((one) => areaOf(one) > slide.area * LONE_PICTURE_AREA);
+  const isThin =
+    words < (own.length + rows.length > 0 ? 15 : 5) && !(shows && own.length + rows.length === 0);
+  return [...(title === '' || isThin ? [] : [main]), ...own, ...rows];
 }
 
 /** Where slides share a title, the one subheading above all the rest tells them apart. */
@@ -117,17 +124,17 @@ function withOwnTitle(slide: Slide): Slide {
 /** The topics of a presentation: each slide under its title, and the terms that slides define. */
 export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<Topic[]> {
   const slides = await flatMapPausing(pages, (page) => [slideOf(page)], pause);
-  const readers = { readTable: createTableReader(true), isWorth: createWorthTest() };
+  const readTable = createTableReader(true);
   const onCover = slides[0] && isCover(slides[0]) ? pages[0]!.blocks.filter(isParagraph) : [];
   const talk = onCover
-    .filter((one) => canBeFront(one.text) && one.text.length < 60)
+    .filter((one) => canBeFront(one.text) && one.text.length < 60 && !COURSE_CODE.test(one.text))
     .sort((a, b) => b.size - a.size)[0]?.text;
   const titles = new Set(slides.map((slide) => fingerprint(slide.title)));
   const isAgenda = ({ position, title, paragraphs }: Slide): boolean =>
     (position === 2 &&
       onCover.some((one) => one.text === title) &&
       paragraphs.every((one) => wordCount(one.text) <= 10)) ||
-    (position <= 3 && /^overview$/i.test(title)) ||
+    (position <= 3 && /^overview$|^(?:lecture|chapter|week|unit) \d/i.test(title)) ||
     (position <= 4 &&
       paragraphs.length >= 3 &&
       share(paragraphs, (one) => titles.has(fingerprint(bareHeading(one.text)))) > 0.5);
@@ -140,7 +147,7 @@ export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<T
       isAgenda(slide) ||
       HOUSEKEEPING.test(title) ||
       isClasswork(slide) ||
-      isNarrated(slide)
+      isNarrated(title)
     )
       return [];
     const leans = DEPENDENT.test(title) || ASIDE.test(title);
@@ -150,11 +157,9 @@ export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<T
       (near) => slides[near]?.title === title && !isStepTowards(slides[near], slide),
     );
     const shown = isShared ? withOwnTitle(slide) : slide;
-    return topicsOn(
-      shown,
-      leans ? qualified(OF_WHOLE_TALK.test(title) ? talk : subject, shown.title) : shown.title,
-      readers,
-    );
+    if (!leans) return topicsOn(shown, shown.title, readTable);
+    const context = OF_WHOLE_TALK.test(title) ? talk : subject;
+    return topicsOn(shown, context ? qualified(context, shown.title) : '', readTable);
   }
   return flatMapPausing(slides, topicsOf, pause);
 }

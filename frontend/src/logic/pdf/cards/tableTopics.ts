@@ -57,7 +57,9 @@ export function createTableReader(onSlides: boolean): (table: Table, context?: s
       // Columns of running text break off in mid-phrase, which cells do not.
       if (
         onSlides &&
-        [first, ...others, ...(header?.cells ?? [])].some((cell) => / (?:the|an?|of|and)$/.test(cell))
+        [first, ...others, ...(header?.cells ?? [])].some((cell) =>
+          / (?:the|an?|of|and|is|are|can)$/.test(cell),
+        )
       )
         return [];
       // A year or a symbol is a fair front where the row says what it stands for.
@@ -79,7 +81,7 @@ export function createTableReader(onSlides: boolean): (table: Table, context?: s
       const topic = topicOf(qualified(context, front), page);
       topic.points = lines.map((text) => ({ text, marker: null, depth: 0, page }));
       if (picture) topic.pictures.push(picture);
-      return [topic];
+      return [{ ...topic, isRow: true }];
     });
   };
 }

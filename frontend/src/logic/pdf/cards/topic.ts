@@ -11,6 +11,7 @@ export type Topic = {
   pictures: Region[];
   /** How many cards the points may fill. */
   mostCards: number;
+  isRow?: boolean;
 };
 
 export type PdfCard = { front: string; back: string; page: number; picture?: Region };

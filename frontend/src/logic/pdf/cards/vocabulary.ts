@@ -8,7 +8,7 @@ export const HOUSEKEEPING = whole(
     "today(?:['’]s \\p{L}+)?|(?:plan|topics|goals) for today|(?:last|next|this) (?:time|class|week|lecture)",
     '(?:learning |lecture |chapter |course )?(?:objectives|outcomes)|topics',
     'references?|bibliography|works cited|(?:further|suggested|required) readings?|readings?|see also|external links',
-    'acknowledge?ments?|(?:image |photo )?credits|author contributions|funding|competing interests|licen[cs]e',
+    'acknowledge?ments?|(?:image |photo |sources? ?[/&] ?)?credits|author contributions|funding|competing interests|licen[cs]e',
     'any questions|thanks?(?: you)?(?: for .*)?|the end|end of .*',
     'announcements?|administrivia|(?:some |course )?logistics|homework|office hours|grading|reminders?|about me|next steps',
     'índice|contenidos?|referencias|bibliograf[ií]a|gracias|referências|sumário|obrigad[oa]',
@@ -33,7 +33,7 @@ export const DEPENDENT = whole(
     'abstract|introduction|background|overview|motivation|summary|conclusions?|discussion|results?|method(?:s|ology)?',
     'history|definitions?|theorem|lemma|proof|properties|types|features|applications|uses|causes|effects|symptoms',
     '(?:dis)?advantages?|pros?|cons?|benefits|limitations|(?:potential )?problems?|solutions?|goals?|purpose',
-    '(?:key |main |basic )?ideas?|intuition|inputs?|outputs?|syntax|parameters|recap|review|practice|exercises?',
+    '(?:the )?(?:key |main |basic )?(?:ideas?|concept)|(?:key |important )?take-?aways?|intuition|inputs?|outputs?|syntax|parameters|recap|review|practice|exercises?',
     'introducción|resumen|definición|ventajas|desventajas|conclusión|définition|résumé|einleitung|vorteile|nachteile',
   ),
 );
@@ -93,7 +93,7 @@ export const VAGUE_SUBJECT =
 
 /** Slide titles that speak of the whole talk, not of the slide before. */
 export const OF_WHOLE_TALK = whole(
-  '(?:summary|conclusions?|recap|review|overview|introduction|motivation|background|resumen|résumé)',
+  '(?:(?:key |important )?take-?aways?|summary|conclusions?|recap|review|overview|introduction|motivation|background|resumen|résumé)',
 );
 
 /** Where and when a document was written. */
@@ -115,9 +115,36 @@ export const INSTRUCTION =
   /\d+ ?(?:min(?:ute)?|sec(?:ond)?)s?\.?\)|\b(?:discuss|work|talk) (?:with|in) (?:your|a|pairs|groups)\b/i;
 
 /** Words of a speaker who points at what the room can see. */
-export const NARRATION =
-  /\b(?:let['’]?s|let us|we['’]ll|we (?:will|saw|have seen)|you(?: will|['’]ll)|imagine|(?:previous|next|last|this) (?:slide|lecture|week)|this (?:example|code|program|method|class|course))\b|^(?:this|these|here|now|back to)\b/i;
+export const NARRATION = new RegExp(
+  anyOf(
+    "\\b(?:let['’]?s|let us|(?:we|you|I)(?:['’]ll| will| saw| have seen| already)|imagine|so far|shown|please|as (?:previously )?mentioned|see (?:below|above))\\b",
+    '\\b(?:previous|next|last|this|our|above) (?:few )?(?:slides?|lecture|week|chapter|examples?|code|figure|image|course)\\b',
+    '^(?:here|now|back to|notice|recall|figure|in this (?:case|problem)|determine|calculate)\\b',
+  ),
+  'i',
+);
+
+/** In a back of a few words, these mark a remark to the class. */
+export const PERSONAL = /\b(?:we|you)\b|\p{L}{2}!/iu;
 
 /** The opening of a worked example. */
 export const WALKTHROUGH =
-  /^(?:imagine|suppose|let['’]?s|consider (?:the following|this)|to solve this|in this example)\b/i;
+  /^(?:imagine|suppose|assume|let['’]?s|consider|(?:for )?example|to solve this|in (?:this|each|previous) (?:examples?|case|problem|scenario))\b/i;
+
+/** Titles over one case worked through, which is not what there is to learn. */
+export const WORKED =
+  /^(?:lecture|chapter|week) \d+$|\b(?:example|examples(?! of)|illustrated|walk-?through|ejemplo|exemple|beispiel|exemplo)\b|[:–] (?:motivation|ex|further reading)(?:$|:)/i;
+
+/** The start of a back that goes on from something else. */
+export const LOOSE_START =
+  /^(?:(?:and|or|but|which|where|except|then|so|also|however|thus|therefore)\b|[=)\]]|\/\/)/i;
+
+/** How the course is run. */
+export const LOGISTICS =
+  /\b(?:office hours|homeworks?|midterm(?! election)|final exam|problem sets?|syllabus|(?:is|are) due (?!to)|due (?:on|by|date)|piazza|moodle|gradescope|(?:your|final) grade)\b/i;
+
+export const COURSE_CODE = /\b[A-Z]{2,4}[ -]?[A-Z]?\d{3,4}\b/;
+
+/** Titles over a picture that needs no words. */
+export const DIAGRAM =
+  /\b(?:structure|architecture|layout|anatomy|diagram|classifications?|hierarchy|cycle)\b/i;
