@@ -2,13 +2,40 @@ import type { Library } from '../../src/logic/library/library';
 import type { Card, CardText, DraftCard, Lesson } from '../../src/logic/library/model';
 import type { Queries } from './database';
 
-/** A row as the JSON of a `Card`, booleans and lesson included. */
-export const CARD_JSON = `json_object('seq', seq, 'id', id, 'deckId', cards.deck_id, 'front', front, 'back', back,
-  'example', example, 'frontImagePath', front_image_path, 'backImagePath', back_image_path,
-  'aiGenerated', json(iif(ai_generated, 'true', 'false')), 'sourcePage', source_page, 'lesson', json(lesson),
-  'createdAt', created_at)`;
+/** A row as one JSON array, which is quicker to read than its columns one by one. */
+export const CARD_JSON = `json_array(seq, id, cards.deck_id, front, back, example, front_image_path, back_image_path,
+  ai_generated, source_page, json(lesson), created_at)`;
 
-const toCard = (row: { card: string }): Card => JSON.parse(row.card) as Card;
+export function parseCard(json: string): Card {
+  const [
+    seq,
+    id,
+    deckId,
+    front,
+    back,
+    example,
+    frontImagePath,
+    backImagePath,
+    ai,
+    sourcePage,
+    lesson,
+    createdAt,
+  ] = JSON.parse(json);
+  return {
+    seq,
+    id,
+    deckId,
+    front,
+    back,
+    example,
+    frontImagePath,
+    backImagePath,
+    aiGenerated: ai === 1,
+    sourcePage,
+    lesson,
+    createdAt,
+  };
+}
 
 export type NewCard = Omit<Card, 'seq' | 'deckId' | 'createdAt'>;
 
@@ -52,7 +79,7 @@ export async function selectCards(
        AND (front GLOB ?4 OR back GLOB ?4) ORDER BY seq LIMIT ?3`,
     [deckId, afterSeq, limit, anyCasePattern(search)],
   );
-  return rows.map(toCard);
+  return rows.map((row) => parseCard(row.card));
 }
 
 // SQLite's LIKE ignores case only in ASCII. In brackets, GLOB's wildcards are plain characters too.
@@ -67,7 +94,7 @@ export async function selectCard(db: Queries, cardSeq: number): Promise<Card | n
   const [row] = await db.all<{ card: string }>(`SELECT ${CARD_JSON} AS card FROM cards WHERE seq = ?`, [
     cardSeq,
   ]);
-  return row ? toCard(row) : null;
+  return row ? parseCard(row.card) : null;
 }
 
 export const updateCard = (db: Queries, card: Card, text: CardText, lesson: Lesson | null): Promise<void> =>

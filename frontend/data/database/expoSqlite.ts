@@ -1,7 +1,7 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { SqlConnection } from '../../src/logic/common/sql';
 import { connect } from './connection';
-import { becomeSoleOwner } from './soleOwner';
+import { openDatabaseFile } from './openDatabaseFile';
 
 const FILE = 'swipe-study.db';
 
@@ -19,8 +19,7 @@ export const toConnection = (database: SQLiteDatabase): SqlConnection =>
   });
 
 export async function connectToLibrary(): Promise<SqlConnection> {
-  await becomeSoleOwner();
-  return toConnection(await openDatabaseAsync(FILE));
+  return toConnection(await openDatabaseFile(FILE));
 }
 
 export const deleteLibraryFile = (): Promise<void> => deleteDatabaseAsync(FILE);

@@ -1,16 +1,19 @@
 import type { SqlValue } from '../../src/logic/common/sql';
 import type { DeckWorkload } from '../../src/logic/library/library';
 import type { StudyCard, StudyStore } from '../../src/logic/scheduling/pick';
-import { latestBelievableDue } from '../../src/logic/scheduling/review';
-import { CARD_JSON } from './cards';
+import { latestBelievableDue, type Review } from '../../src/logic/scheduling/review';
+import { CARD_JSON, parseCard } from './cards';
 import type { Queries } from './database';
 
-const REVIEW_JSON = `json_object('shownCount', shown_count, 'lastShownAt', last_shown_at,
-  'known', json(CASE known WHEN 1 THEN 'true' WHEN 0 THEN 'false' END), 'ease', ease, 'dueAt', due_at)`;
-
 const studyCardAt = (seq: string): string => `
-  SELECT json_object('card', ${CARD_JSON}, 'review', iif(card_seq, ${REVIEW_JSON}, NULL)) AS json
+  SELECT ${CARD_JSON} AS card, json_array(shown_count, last_shown_at, known, ease, due_at) AS review
   FROM cards LEFT JOIN reviews ON card_seq = seq WHERE seq = ${seq}`;
+
+function parseReview(json: string): Review | null {
+  const [shownCount, lastShownAt, known, ease, dueAt] = JSON.parse(json);
+  if (shownCount === null) return null;
+  return { shownCount, lastShownAt, known: known === null ? null : known === 1, ease, dueAt };
+}
 
 const firstOf = (table: string, where: string, order: string): string => `
   (SELECT card_seq FROM ${table}
@@ -36,8 +39,8 @@ export function createStudyStore(db: Queries): StudyStore {
     skip: number[],
     ...more: SqlValue[]
   ): Promise<StudyCard | null> {
-    const [row] = await db.all<{ json: string }>(sql, [deckId, `,${skip.join()},`, ...more]);
-    return row ? (JSON.parse(row.json) as StudyCard) : null;
+    const [row] = await db.all<{ card: string; review: string }>(sql, [deckId, `,${skip.join()},`, ...more]);
+    return row ? { card: parseCard(row.card), review: parseReview(row.review) } : null;
   }
 
   return {

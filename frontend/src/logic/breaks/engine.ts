@@ -30,7 +30,7 @@ export type BreakEvent =
 
 export type Effect =
   | { type: 'saveReview'; card: Card; review: Review }
-  | { type: 'pick'; decks: Deck[]; round: Card[]; askedAt: Moment }
+  | { type: 'pick'; decks: Deck[]; round: Card[]; kept: PickedCard | null; askedAt: Moment }
   | { type: 'flushReviews' }
   | { type: 'moo' }
   | { type: 'openApp' };
@@ -57,12 +57,13 @@ export function step(before: BreakState, event: BreakEvent, at: Moment): Step {
     state = { ...state, phase: { ...phase, due: { ...phase.due, mooed: true } } };
     if (state.settings.mode !== 'silent') effects.push({ type: 'moo' });
   }
-  const needsRefresh = upcoming && (upcoming.isShort || ageOf(upcoming.askedAt, at) >= REFRESH_UPCOMING_MS);
-  const wantsPick = !upcoming || (needsRefresh && !state.fingerDown);
+  const isFresh = !!upcoming && ageOf(upcoming.askedAt, at) < REFRESH_UPCOMING_MS;
+  const wantsPick = !upcoming || ((upcoming.isShort || !isFresh) && !state.fingerDown);
   if (wantsPick && !state.pickAskedAt && sessionCardCount(state) > 0) {
     state = { ...state, pickAskedAt: at };
     const round = isRunning(phase) ? currentRound(phase.sitting) : [];
-    effects.push({ type: 'pick', decks: state.decks, round, askedAt: at });
+    const kept = isFresh ? upcomingCard(state) : null;
+    effects.push({ type: 'pick', decks: state.decks, round, kept, askedAt: at });
   }
   return { state, effects };
 }

@@ -84,7 +84,7 @@ export function startBreakLoop(parts: LoopParts): BreakLoop {
         .catch((error) => reportProblem('The break’s reviews could not be written to storage.', error));
     }
     if (effect.type === 'pick') {
-      void pickTwo(study, effect.decks, effect.round, effect.askedAt.now)
+      void pickTwo(study, effect.decks, effect.round, effect.askedAt.now, effect.kept)
         .catch((error) => {
           reportProblem('The next card could not be loaded.', error);
           return [];

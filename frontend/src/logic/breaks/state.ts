@@ -86,7 +86,9 @@ export const withoutUpcoming = (state: BreakState): BreakState =>
 export const upcomingCard = (state: BreakState): PickedCard | null => state.upcoming?.cards[0] ?? null;
 
 export function withUpcomingTaken(state: BreakState): BreakState {
-  const cards = state.upcoming?.cards.slice(1) ?? [];
+  const loaded = state.upcoming?.cards ?? [];
+  // A new round's order rests on reviews that were not saved yet when it was loaded.
+  const cards = loaded.some((picked) => picked.opensRound) ? [] : loaded.slice(1);
   const upcoming = state.upcoming && cards.length > 0 ? { ...state.upcoming, cards, isShort: true } : null;
   return { ...state, upcoming, pickAskedAt: null };
 }

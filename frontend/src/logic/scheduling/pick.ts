@@ -52,14 +52,15 @@ export async function pickCard(
   return repeated ? { ...repeated, opensRound: true } : null;
 }
 
-/** The next card and a spare, so that a quick swipe finds a card even while storage is slow. */
+/** The next card and a spare, so that a quick swipe finds a card even while storage is slow. `kept` is the last spare. */
 export async function pickTwo(
   store: StudyStore,
   decks: SessionDeck[],
   round: Card[],
   now: number,
+  kept: PickedCard | null,
 ): Promise<PickedCard[]> {
-  const next = await pickCard(store, decks, round, now);
+  const next = kept ?? (await pickCard(store, decks, round, now));
   if (!next) return [];
   const spare = await pickCard(store, decks, [...(next.opensRound ? [] : round), next.card], now);
   return spare ? [next, spare] : [next];

@@ -1,0 +1,1 @@
+export { openDatabaseAsync as openDatabaseFile } from 'expo-sqlite';
