@@ -208,3 +208,13 @@ test.describe('with a deck', () => {
     await expect(phone.text('No decks yet')).toBeVisible();
   });
 });
+
+test('quick taps on the interval all count', async ({ phone, page }) => {
+  await phone.setUp();
+  await phone.tab('Settings');
+  await phone.button('5 minutes more').click({ clickCount: 3 });
+  await phone.tab('Home');
+  await expect(phone.text('Next break in 25:00')).toBeVisible();
+  await page.reload();
+  await expect(phone.text('Next break in 25:00')).toBeVisible();
+});

@@ -27,11 +27,19 @@ export default function Settings(): ReactElement {
   const { mode, intervalMin, breakSize, swipeSupported } = useObservable(services.settings);
   const [asking, setAsking] = useState<'reset' | 'delete' | null>(null);
   const [wasReset, setWasReset] = useState(false);
+  const [steppedTo, setSteppedTo] = useState<number | null>(null);
   const job = useJob();
   const choose = (changes: Partial<Choices>): void => void job.run(() => services.settings.update(changes));
 
   // A tab stays mounted, and the notice is untrue after the next break.
   useFocusEffect(useCallback(() => () => setWasReset(false), []));
+
+  // Shown before it is saved, so that a quick second tap steps on from it.
+  async function stepInterval(minutes: number): Promise<void> {
+    setSteppedTo(minutes);
+    await job.run(() => services.settings.update({ intervalMin: minutes }));
+    setSteppedTo((latest) => (latest === minutes ? null : latest));
+  }
 
   async function resetProgress(): Promise<void> {
     setAsking(null);
@@ -53,10 +61,10 @@ export default function Settings(): ReactElement {
       />
       <Stepper
         label="A break every"
-        value={intervalMin}
+        value={steppedTo ?? intervalMin}
         unit="minutes"
         range={INTERVAL_MINUTES}
-        onChange={(chosen) => choose({ intervalMin: chosen })}
+        onChange={stepInterval}
       />
       <RadioGroup
         label="Cards in a break"

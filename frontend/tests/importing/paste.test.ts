@@ -435,3 +435,14 @@ test('stops when it is cancelled', async () => {
   };
   await expect(readPaste('cat - gato\n'.repeat(5000), null, cancelHalfway)).rejects.toBeInstanceOf(Cancelled);
 });
+
+test.each([' - ', ': '])('terms that look like answer labels, with "%s", are terms', async (separator) => {
+  const text = [`A1${separator}Beginner`, `A2${separator}Elementary`, `B1${separator}Intermediate`].join(
+    '\n',
+  );
+  expect(sides(await importPaste(text))).toEqual([
+    'A1 => Beginner',
+    'A2 => Elementary',
+    'B1 => Intermediate',
+  ]);
+});

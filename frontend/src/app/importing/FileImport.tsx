@@ -10,6 +10,7 @@ import { readFile, type FileCards } from '../../logic/importing/readFile';
 import { NEEDS_TWO_COLUMNS } from '../../logic/importing/readTextFile';
 import type { MappedTable } from '../../logic/importing/table/columns';
 import { tableCards } from '../../logic/importing/table/tableCards';
+import DiscardGuard from '../DiscardGuard';
 import { useRoutes } from '../routes';
 import ColumnChoice from './ColumnChoice';
 import Preview from './Preview';
@@ -71,6 +72,7 @@ export default function FileImport(): ReactElement {
           )}
         </Preview>
       )}
+      <DiscardGuard hasUnsaved={!!found?.cards.length} />
     </Screen>
   );
 }

@@ -48,6 +48,8 @@ function isQuiz({ cards, skipped, marked, open }: Quiz, fit: SeparatorFit | unde
   const hits = fit?.hits ?? 0;
   // Labels end in colons, so a quiz has several hits to a card. But a glossary may define "question" and "answer".
   const hitsPerCard = fit?.separator === '\t' ? 2 : marked > 1 ? 8 : 3;
+  // "A1 - Beginner" looks labelled, but where a separator gives cards and the labels give none, it is no quiz.
+  if (cards.length + open === 0 && fit) return false;
   if (marked > 0 && marked * hitsPerCard >= hits) return true;
   const questions = cards.length + open;
   const isSound = fit !== undefined && fit.score >= 0.75;
