@@ -24,6 +24,7 @@ test('slides become a deck, less the dropped card, and a break shows the picture
   await choose(phone, await make.slides(make.ANIMALS), 'Animals.pdf');
   await expect(phone.text('4 cards from 4 pages')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Deck name' })).toHaveValue('Animals');
+  await expect(page.getByRole('button', { name: /Language of the document/ })).toContainText('English');
   await expect(page.getByRole('img', { name: 'Picture from page 1' }).first()).toBeVisible();
   expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
 

@@ -114,9 +114,11 @@ export async function readPdf(
     const cards = await withPictures(made.cards, document, platform, listener);
     await listener.progress({ step: 'cards', done: 1, total: 1 });
     const passages = passagesOf(layout.pages);
-    const sample = passages
+    // Slides can be too short to give any passage.
+    const texts = passages.length > 0 ? passages.map(({ text }) => text) : cards.map(({ back }) => back);
+    const sample = texts
       .slice(0, 20)
-      .map(({ text }) => text.slice(0, 2000))
+      .map((text) => text.slice(0, 2000))
       .join(' ');
     const found = made.found - (made.cards.length - cards.length);
     return {
