@@ -95,6 +95,7 @@ test('a bad file names its fault, and a cancelled one leaves no deck', async ({ 
   await phone.press('Cancel');
   await expect(phone.button('Save 300,000 cards')).toBeEnabled();
   await phone.press('Back');
+  await phone.press('Discard');
   await phone.paste('cat - gato', 'Later');
   await expect(phone.page.getByRole('switch', { name: /in the session/ })).toHaveCount(1);
 });
