@@ -31,25 +31,37 @@ export async function pickCard(
 ): Promise<PickedCard | null> {
   const justShown = round[round.length - 1];
   const turn = decks.find((deck) => deck.id === justShown?.deckId)?.seq ?? (await store.lastTurn());
-  const inTurn = [...decks.filter((deck) => deck.seq > turn), ...decks.filter((deck) => deck.seq <= turn)];
+  const next = Math.max(
+    0,
+    decks.findIndex((deck) => deck.seq > turn),
+  );
+  const inTurn = decks.slice(next).concat(decks.slice(0, next));
 
-  async function firstBut(cards: Card[]): Promise<StudyCard | null> {
-    const skip = cards.map((card) => card.seq);
-    for (const deck of inTurn) {
-      const waiting = await store.waitingCard(deck.id, skip, now);
-      if (waiting) return waiting;
-    }
-    for (const deck of inTurn) {
-      const soonest = await store.soonestCard(deck.id, skip);
-      if (soonest) return soonest;
-    }
-    return null;
-  }
-
-  const unshown = await firstBut(round);
-  if (unshown) return { ...unshown, opensRound: false };
-  const repeated = justShown && ((await firstBut([justShown])) ?? (await firstBut([])));
+  const unshown = await firstCard(store, inTurn, round, now);
+  if (unshown) return { card: unshown.card, review: unshown.review, opensRound: false };
+  const repeated =
+    justShown &&
+    ((await firstCard(store, inTurn, [justShown], now)) ?? (await firstCard(store, inTurn, [], now)));
   return repeated ? { ...repeated, opensRound: true } : null;
+}
+
+/** A deck with nothing due or unseen passes its turn while another has such a card. */
+async function firstCard(
+  store: StudyStore,
+  decks: SessionDeck[],
+  except: Card[],
+  now: number,
+): Promise<StudyCard | null> {
+  const skip = except.map((card) => card.seq);
+  for (const deck of decks) {
+    const waiting = await store.waitingCard(deck.id, skip, now);
+    if (waiting) return waiting;
+  }
+  for (const deck of decks) {
+    const soonest = await store.soonestCard(deck.id, skip);
+    if (soonest) return soonest;
+  }
+  return null;
 }
 
 /** The next card and a spare, so that a quick swipe finds a card even while storage is slow. `kept` is the last spare. */
