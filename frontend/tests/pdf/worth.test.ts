@@ -25,6 +25,12 @@ test.each([
     slide('Period', ['• The sum over all waves of a_(i+1) gives the height of the sea']),
   ],
   ['a title that names nothing', slide('Summary', ['• Water moves in many ways along a coast'])],
+  ['a numbered step', slide('Step 2: Wait', ['• Wait until the water has stopped rising'])],
+  ['an outline', slide('Coasts', ['• Forms', '  – Cliffs', '  – Dunes', '• Forces', '  – Wind'])],
+  ['the rest of a list', slide('Erosion', ['3. The roof of the cave falls in', '4. A stack is left'])],
+  ['a gap where a sign was drawn', slide('Swell', ['• Swell travels at , whatever its height'])],
+  ['advice', slide('Moorings', ['• Make sure that your line is long', '• We tend to forget the ebb'])],
+  ['a statement over something else', slide('The sea is never still', ['• Harbours silt up over the years'])],
   ['a photograph', pictured('A day at the harbour')],
   ['a photograph with a prompt', pictured('Low water', ['• Quite a sight in the early morning'])],
   ['a repeated title over something else', slide('Tides', ['• Harbours silt up and must be dredged'])],
@@ -43,6 +49,11 @@ test.each([
   ],
   ['an election', slide('Turnout', ['• Fewer people vote in midterm elections'])],
   ['a list of examples', slide('Examples of estuaries', ['• The Thames, the Severn and the Humber'])],
+  ['a plain list', slide('Oceans', ['• Pacific', '• Atlantic', '• Indian', '• Southern', '• Arctic'])],
+  [
+    'a list that never repeats its title',
+    slide('Gezeiten', ['• Der Mond zieht das Meer an', '• Zweimal am Tag']),
+  ],
   ['a diagram', pictured('Structure of a delta')],
   ['an explained picture', pictured('Spits', ['• A ridge of sand that drift builds out from a coast'])],
 ])('%s still gives a card', async (_, page) => {
@@ -71,6 +82,49 @@ test('the rows of a phrase table may be questions and small words', async () => 
     ),
   );
   expect((await sidesOf(ORDINARY, page)).slice(1)).toEqual(rows.slice(1));
+});
+
+const tabled = (title, rows) => {
+  const page = slide(title, []);
+  const cellsOf = (cells, row) =>
+    cells.flatMap((cell, at) => (cell ? [span(cell, 50 + at * 220, 130 + row * 40, { size: 14 })] : []));
+  return { ...page, spans: [...page.spans, ...rows.flatMap(cellsOf)] };
+};
+
+test('a grid with holes in it is not read as rows', async () => {
+  const rows = [
+    ['Forecast', 'Check', 'Act'],
+    ['Gale due', 'Yes', 'Close the gates'],
+    ['High water', 'Yes', 'Warn the town'],
+    ['Calm sea', 'No', 'Open the gates'],
+  ];
+  expect(await frontsAfterOrdinary(tabled('Barrier', rows))).toHaveLength(4);
+  const holed = rows.map((cells, row) => (row > 1 ? cells.slice(0, 2) : cells));
+  expect(await frontsAfterOrdinary(tabled('Barrier', holed))).toEqual(['Tides']);
+});
+
+test('a dash between Han characters joins a name', async () => {
+  const lines = ['• 京都–大阪铁路在十九世纪建成通车', '• 北京–上海铁路连接两座最大的城市'];
+  expect(await sidesOf(slide('铁路', lines))).toEqual([['铁路', lines.join('\n')]]);
+});
+
+test('a summary gives its definitions, and the cover lends no subject', async () => {
+  const definition = 'An estuary is a river mouth where fresh water meets the tide.';
+  const deck = [
+    slide('Northport University', ['Spring term']),
+    slide('Advantages', ['• Ships can reach towns far inland']),
+    slide('Summary', [`• ${definition}`, '• Much else was covered']),
+  ];
+  expect(await sidesOf(...deck)).toEqual([['Estuary', definition]]);
+});
+
+test('a title that the lecture never speaks of is dropped, unless that is the habit of the deck', async () => {
+  const names = ['Cliffs', 'Dunes', 'Spits', 'Reefs', 'Deltas', 'Lagoons', 'Marshes', 'Fjords'];
+  const last = slide('Parting thought', ['• No coast keeps one shape for long']);
+  const deckOf = (subjectOf) => names.map((name) => slide(name, [`• ${subjectOf(name)} shaped by the sea`]));
+  const frontsOf = async (deck) => (await cardsOf(...deck, last)).map(({ front }) => front);
+  expect(await frontsOf(deckOf((name) => `${name} are`))).toEqual(names);
+  expect(await frontsOf(deckOf((name) => `Landform ${'ABCDEFGH'[names.indexOf(name)]} is`))).toHaveLength(9);
 });
 
 test('a back loses the echo of its title, a break made by hand and a closing question', async () => {

@@ -99,10 +99,10 @@ function rejoined(paragraphs: Paragraph[]): Paragraph[] {
       startsLowerCase(one.text) &&
       !isCode(one) &&
       !endsWithColon(one.text) &&
-      one.left >= above.left &&
+      one.left >= above.left - one.size * 3 &&
       /[\p{L},]$/u.test(above.text.slice(-1)) &&
       Math.abs(above.size - one.size) < 0.5 &&
-      touches(above, one, 0, one.size);
+      touches(above, one, 0, one.size * 1.5);
     if (goesOn)
       joined[joined.length - 1] = { ...above, text: `${above.text} ${one.text}`, bottom: one.bottom };
     else joined.push(one);

@@ -18,17 +18,9 @@ import {
   withoutLabels,
 } from './slide';
 import { createTableReader } from './tableTopics';
-import { canBeFront, entryIn } from './terms';
+import { canBeFront, definitionsIn, entryIn } from './terms';
 import { bareHeading, type Point, pointOf, qualified, type Topic, topicOf } from './topic';
-import {
-  ASIDE,
-  CLAUSE_WORD,
-  COURSE_CODE,
-  DEPENDENT,
-  GLOSSARY,
-  HOUSEKEEPING,
-  OF_WHOLE_TALK,
-} from './vocabulary';
+import { ASIDE, CLAUSE_WORD, DEPENDENT, GLOSSARY, HOUSEKEEPING, OF_WHOLE_TALK } from './vocabulary';
 import { isNarrated } from './worth';
 
 type TableReader = ReturnType<typeof createTableReader>;
@@ -76,7 +68,7 @@ function ownTopic(
   topic.points.push(
     ...under.map((point) => ({ ...point, depth: point.depth - Math.max(shallowest - 1, 0) })),
   );
-  return topic;
+  return { ...topic, label, kind: entry ? 'term' : undefined };
 }
 
 function topicsOn(slide: Slide, title: string, readTable: TableReader): Topic[] {
@@ -94,6 +86,9 @@ function topicsOn(slide: Slide, title: string, readTable: TableReader): Topic[] 
   const splits = isCrowded || title === '' || candidates.filter(Boolean).length > 1;
   const own = splits ? candidates.filter((topic) => topic !== null) : [];
 
+  const terms = own.filter((topic) => topic.kind === 'term');
+  if (terms.length > 2) for (const term of terms) term.kind = 'listedTerm';
+
   const main = topicOf(title, slide.page, '', 2);
   main.points = groups.flatMap((group, index) => (splits && candidates[index] ? [] : group.points));
   const rows = slide.others.flatMap((block) => {
@@ -109,6 +104,12 @@ function topicsOn(slide: Slide, title: string, readTable: TableReader): Topic[] 
     words < (own.length + rows.length > 0 ? 15 : 5) && !(shows && own.length + rows.length === 0);
   return [...(title === '' || isThin ? [] : [main]), ...own, ...rows];
 }
+
+/** The sentences that name their own subject, on a slide whose title does not. */
+const definedOn = ({ paragraphs, page }: Slide): Topic[] =>
+  paragraphs
+    .flatMap((one) => definitionsIn(one.text))
+    .map(({ term, definition }) => topicOf(term, page, definition));
 
 /** Where slides share a title, the one subheading above all the rest tells them apart. */
 function withOwnTitle(slide: Slide): Slide {
@@ -126,9 +127,6 @@ export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<T
   const slides = await flatMapPausing(pages, (page) => [slideOf(page)], pause);
   const readTable = createTableReader(true);
   const onCover = slides[0] && isCover(slides[0]) ? pages[0]!.blocks.filter(isParagraph) : [];
-  const talk = onCover
-    .filter((one) => canBeFront(one.text) && one.text.length < 60 && !COURSE_CODE.test(one.text))
-    .sort((a, b) => b.size - a.size)[0]?.text;
   const titles = new Set(slides.map((slide) => fingerprint(slide.title)));
   const isAgenda = ({ position, title, paragraphs }: Slide): boolean =>
     (position === 2 &&
@@ -138,7 +136,7 @@ export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<T
     (position <= 4 &&
       paragraphs.length >= 3 &&
       share(paragraphs, (one) => titles.has(fingerprint(bareHeading(one.text)))) > 0.5);
-  let subject = talk;
+  let subject: string | undefined;
 
   function topicsOf(slide: Slide, index: number): Topic[] {
     const { title } = slide;
@@ -150,6 +148,13 @@ export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<T
       isNarrated(title)
     )
       return [];
+    // The cover is no help here, since its largest line is as often the course or the university.
+    if (OF_WHOLE_TALK.test(title)) {
+      const terms = topicsOn(slide, '', readTable).filter(
+        ({ kind }) => kind === 'listedTerm' || kind === 'row',
+      );
+      return terms.length > 0 ? terms : definedOn(slide);
+    }
     const leans = DEPENDENT.test(title) || ASIDE.test(title);
     subject = sectionNamed(slide) ?? (leans || title === '' ? subject : title);
     if (isStepTowards(slide, slides[index + 1])) return [];
@@ -158,8 +163,7 @@ export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<T
     );
     const shown = isShared ? withOwnTitle(slide) : slide;
     if (!leans) return topicsOn(shown, shown.title, readTable);
-    const context = OF_WHOLE_TALK.test(title) ? talk : subject;
-    return topicsOn(shown, context ? qualified(context, shown.title) : '', readTable);
+    return topicsOn(shown, subject ? qualified(subject, shown.title) : '', readTable);
   }
   return flatMapPausing(slides, topicsOf, pause);
 }

@@ -1,6 +1,6 @@
 import type { Table, TableRow } from '../page';
 import { share } from '../statistics';
-import { fingerprint, letterCount } from '../text';
+import { fingerprint, letterCount, wordCount } from '../text';
 import { canBeFront } from './terms';
 import { qualified, type Topic, topicOf } from './topic';
 import { COLUMN_HEADER } from './vocabulary';
@@ -34,18 +34,35 @@ function unfolded(rows: TableRow[]): TableRow[] {
   );
 }
 
+/** A flow chart, or lists side by side, leave holes in the grid. Columns of text break off in mid-phrase. */
+function readsAcross(rows: TableRow[], header: TableRow | null): boolean {
+  const cells = rows.slice(1).flatMap((row) => (row.picture ? row.cells.filter(Boolean) : row.cells));
+  const breaksOff = (cell: string): boolean =>
+    wordCount(cell) > 2 && / (?:the|an?|of|and|is|are|can)$/.test(cell);
+  const isMerged = header?.cells.some((cell) => wordCount(cell) > 8);
+  return (
+    !isMerged &&
+    share(cells, (cell) => cell === '') < 0.2 &&
+    share(rows, (row) => row.cells.some(breaksOff)) < 0.2
+  );
+}
+
 /** Makes a topic of each row. Remembers the last header, for a table that goes on over a page break. */
 export function createTableReader(onSlides: boolean): (table: Table, context?: string) => Topic[] {
-  let last: { header: TableRow | null; page: number } = { header: null, page: 0 };
+  let last: { header: TableRow | null; page: number; context?: string } = { header: null, page: 0 };
 
   return ({ page, rows: printed }, context) => {
     const counted = unfolded(printed);
     const rows = isCounter(counted) ? counted.map((row) => ({ ...row, cells: row.cells.slice(1) })) : counted;
-    const goesOn = last.page === page - 1 && last.header?.cells.length === rows[0]!.cells.length;
+    const goesOn =
+      last.page === page - 1 &&
+      (!onSlides || last.context === context) &&
+      last.header?.cells.length === rows[0]!.cells.length;
     const header = headerOf(rows, onSlides) ?? (goesOn ? last.header : null);
-    last = { header, page };
+    last = { header, page, context };
 
     const entries = rows.filter((row) => !header || keyOf(row) !== keyOf(header));
+    if (onSlides && !readsAcross(rows, header)) return [];
     const values = entries.flatMap((row) => row.cells.slice(1));
     // A grid of measurements is for looking up, and a list of page numbers is a table of contents.
     const isBare = (cell: string): boolean => isNumeric(cell) || cell.length <= 1;
@@ -54,14 +71,7 @@ export function createTableReader(onSlides: boolean): (table: Table, context?: s
 
     return entries.flatMap(({ cells: [first = '', ...others], picture }) => {
       const front = first.replace(/\s*[:：–—-]$/u, '').replace(/\n/g, ' ');
-      // Columns of running text break off in mid-phrase, which cells do not.
-      if (
-        onSlides &&
-        [first, ...others, ...(header?.cells ?? [])].some((cell) =>
-          / (?:the|an?|of|and|is|are|can)$/.test(cell),
-        )
-      )
-        return [];
+      if (onSlides && others.every((cell) => COLUMN_HEADER.test(cell))) return [];
       // A year or a symbol is a fair front where the row says what it stands for.
       const isExplained = front !== '' && front.length <= 12 && others.some((cell) => letterCount(cell) > 2);
       if (
@@ -71,8 +81,10 @@ export function createTableReader(onSlides: boolean): (table: Table, context?: s
         return [];
       const lines = others.flatMap((cell, index) => {
         const name = header?.cells[index + 1];
+        // Alone, one word beside another reads as its meaning, though it may be its opposite.
+        const isTerse = isNumeric(cell) || (onSlides && wordCount(cell) <= 2);
         const needsName =
-          name && (others.length > 1 || isNumeric(cell)) && !(index === 0 && COLUMN_HEADER.test(name));
+          name && (others.length > 1 || isTerse) && !(index === 0 && COLUMN_HEADER.test(name));
         const text = cell.replace(/^[:：–—=-] /u, '');
         return text === '' || (text === front && others.length === 1)
           ? []
@@ -81,7 +93,7 @@ export function createTableReader(onSlides: boolean): (table: Table, context?: s
       const topic = topicOf(qualified(context, front), page);
       topic.points = lines.map((text) => ({ text, marker: null, depth: 0, page }));
       if (picture) topic.pictures.push(picture);
-      return [{ ...topic, isRow: true }];
+      return [{ ...topic, kind: 'row' }];
     });
   };
 }

@@ -4,7 +4,9 @@ import { CLAUSE_WORD, DEFINING_SENTENCE, VAGUE_SUBJECT } from './vocabulary';
 
 export type Entry = { term: string; definition: string };
 
-const SEPARATED = /^(.{1,70}?)(?: ?: | ?：| [-–—―] |[–—](?=\p{L})| ?[–—―] | = )\s*(\S.*)$/u;
+/** A single dash between Han characters joins two names, as in 奥陶纪–志留纪. */
+const SEPARATED =
+  /^(.{1,70}?)(?: ?: | ?：| [-–—―] |(?!(?<=\p{sc=Han}).\p{sc=Han})[–—](?=\p{L})| ?[–—―] | = )\s*(\S.*)$/u;
 const SEPARATOR_AT_EDGE = /^[\s:：.–—―=-]+|[\s:：.–—―=-]+$/gu;
 
 const isBalanced = (text: string): boolean => text.split(/[([（]/).length === text.split(/[)\]）]/).length;

@@ -11,7 +11,10 @@ export type Topic = {
   pictures: Region[];
   /** How many cards the points may fill. */
   mostCards: number;
-  isRow?: boolean;
+  /** A table's row, a term with its definition, or one of several such on a slide. */
+  kind?: 'row' | 'term' | 'listedTerm';
+  /** The front without the title that it is under. */
+  label?: string;
 };
 
 export type PdfCard = { front: string; back: string; page: number; picture?: Region };

@@ -124,9 +124,6 @@ export const NARRATION = new RegExp(
   'i',
 );
 
-/** In a back of a few words, these mark a remark to the class. */
-export const PERSONAL = /\b(?:we|you)\b|\p{L}{2}!/iu;
-
 /** The opening of a worked example. */
 export const WALKTHROUGH =
   /^(?:imagine|suppose|assume|let['’]?s|consider|(?:for )?example|to solve this|in (?:this|each|previous) (?:examples?|case|problem|scenario))\b/i;
@@ -137,13 +134,18 @@ export const WORKED =
 
 /** The start of a back that goes on from something else. */
 export const LOOSE_START =
-  /^(?:(?:and|or|but|which|where|except|then|so|also|however|thus|therefore)\b|[=)\]]|\/\/)/i;
+  /^(?:(?:and|or|but|which|where|except|then|so|also|however|thus|therefore|these|those)\b|[=)\]]|\/\/)/i;
 
 /** How the course is run. */
 export const LOGISTICS =
   /\b(?:office hours|homeworks?|midterm(?! election)|final exam|problem sets?|syllabus|(?:is|are) due (?!to)|due (?:on|by|date)|piazza|moodle|gradescope|(?:your|final) grade)\b/i;
 
-export const COURSE_CODE = /\b[A-Z]{2,4}[ -]?[A-Z]?\d{3,4}\b/;
+/** A front that points at another slide, or at its place in the talk. */
+export const POINTING =
+  /\b(?:[Tt]h(?:is|ese)|[Oo]ur|[Mm]y|[Hh]ere|[Tt]oday|[Ss]tep \d+[a-z]?|[Oo]utline|[Aa]genda|[Rr]ecap)\b|^(?:Next|So|But|And|(?:Chapter|Lecture) \d+)\b(?!-)/;
+
+/** The lecturer and the class, of whom a fact does not speak. */
+export const SPEAKERS = /\b(?:[Ww]e|[Yy]our?|[Oo]ur|[Mm]y|I(?= \p{Ll}|['’]))\b|\p{L}{2}!/u;
 
 /** Titles over a picture that needs no words. */
 export const DIAGRAM =

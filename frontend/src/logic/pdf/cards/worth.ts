@@ -1,7 +1,26 @@
 import { share } from '../statistics';
-import { endsSentence, fingerprint, isQuestion, looksLikeCode, sentencesOf, wordCount } from '../text';
+import {
+  endsSentence,
+  endsWithColon,
+  fingerprint,
+  isQuestion,
+  looksLikeCode,
+  sentencesOf,
+  startsLowerCase,
+  wordCount,
+} from '../text';
+import { createSubjectTest, isName, speaksOf } from './subjects';
 import type { PdfCard, Topic } from './topic';
-import { DIAGRAM, LOGISTICS, LOOSE_START, NARRATION, PERSONAL, WALKTHROUGH, WORKED } from './vocabulary';
+import {
+  DIAGRAM,
+  LOGISTICS,
+  LOOSE_START,
+  NARRATION,
+  POINTING,
+  SPEAKERS,
+  WALKTHROUGH,
+  WORKED,
+} from './vocabulary';
 
 /** A piece of code or of a formula. */
 const NOTATION = /[=_^{}[\]<$\\|*+#∀-⋿]|(?<![-=])>|\w\((?!s\))|\);|[a-z]{2}\.[a-z]{2}/u;
@@ -10,18 +29,15 @@ const AMOUNT = /^\W*(?!\d{4}\b)\d[\d\W]*$/;
 /** What is left of a fraction, a sum or a matrix when it is read as one line. */
 const FLATTENED = /[_^]\(|(?:^|\s)[_^⁰-₟]|[∑∫∏]\s?[_^]/u;
 const CODE_IN_TITLE = /[=^{}]|\w\(.*,/;
+const MARKER = /^\s*(?:[•–−]|\(?\w{1,3}[.)]) /;
+/** A list that starts midway, a line that stops midway, or a gap where a sign was. */
+const BROKEN_OFF = /(?<![^])[2-9][.)] | (?:the|a|of)$|\p{Ll}{2} [,.](?: |$)/mu;
+const LEADS_ON = /\b(?:e\.?g\.?|like|as)$(?!\n *[•–])/m;
 
 const shareOfWords = (text: string, pattern: RegExp): number =>
   text.split(/\s/).filter((piece) => pattern.test(piece)).length / Math.max(wordCount(text), 1);
 
-const linesOf = (back: string): string[] =>
-  back.split('\n').map((line) => line.replace(/^\s*(?:[•–]|\(?\w{1,3}[.)]) /, ''));
-
-/** The starts of words, so that "stack" meets "stacks". Chinese and Japanese go by character. */
-const stemsOf = (text: string): string[] =>
-  (text.toLowerCase().match(/\p{sc=Han}|(?:(?!\p{sc=Han})\p{L}){3,}/gu) ?? []).map((word) =>
-    word.slice(0, 5),
-  );
+const linesOf = (back: string): string[] => back.split('\n').map((line) => line.replace(MARKER, ''));
 
 /** A title that talks to the room, as "Now let's run this" does, names nothing to recall. */
 export const isNarrated = (title: string): boolean =>
@@ -30,16 +46,18 @@ export const isNarrated = (title: string): boolean =>
   (endsSentence(title) && !isQuestion(title) && wordCount(title) > 3);
 
 /** Remarks to the class, a task, or the end of another slide's thought. */
-function isTalk(lines: string[]): boolean {
+function isTalk(lines: string[], isOnSubject: boolean): boolean {
   const text = lines.join(' ');
+  const sentences = lines.flatMap(sentencesOf);
+  const isExposition = isOnSubject || wordCount(text) >= 45;
   const addressesRoom = (sentence: string): boolean =>
     NARRATION.test(sentence) || WALKTHROUGH.test(sentence) || isQuestion(sentence);
   return (
     LOGISTICS.test(text) ||
     WALKTHROUGH.test(text) ||
     LOOSE_START.test(text) ||
-    (wordCount(text) < 20 && PERSONAL.test(text)) ||
-    share(lines.flatMap(sentencesOf), addressesRoom) >= 0.25
+    share(sentences, (sentence) => SPEAKERS.test(sentence)) > (isExposition ? 0.6 : 0.3) ||
+    share(sentences, addressesRoom) >= 0.25
   );
 }
 
@@ -53,10 +71,23 @@ function isWorking(lines: string[]): boolean {
   );
 }
 
+/** Labels of a diagram, halves of a wrapped line, or a sentence around a formula that was drawn. */
+function isRagged({ back, picture }: PdfCard): boolean {
+  const lines = back.split('\n');
+  const isLoose = (index: number): boolean => index < lines.length && !MARKER.test(lines[index]!);
+  const isScrap = (line: string, index: number): boolean => {
+    const opensList = index + 1 < lines.length && !isLoose(index + 1);
+    if (!isLoose(index) || opensList || endsWithColon(line) || index === 0) return false;
+    return !isLoose(index - 1) && (startsLowerCase(line) || wordCount(line) <= 3);
+  };
+  return lines.some(isScrap) || BROKEN_OFF.test(back) || (!picture && LEADS_ON.test(back));
+}
+
+const isFlatList = (back: string): boolean => back.split('\n').length >= 3 && !/^ /m.test(back);
+
 function opensOnSubject({ front, back }: PdfCard): boolean {
   const first = linesOf(back)[0]!;
-  const opening = new Set(stemsOf(first));
-  return wordCount(first) >= 5 && share(stemsOf(front), (stem) => opening.has(stem)) >= 0.5;
+  return wordCount(first) >= 5 && speaksOf(first, front);
 }
 
 /** Beside a picture, a few words are mostly a prompt for the lecturer. */
@@ -72,19 +103,27 @@ function explainsPicture(card: PdfCard): boolean {
 export function createWorthTest(topics: Topic[]): (card: PdfCard, topic: Topic) => boolean {
   // Where most slides are a name and a picture, those are what there is to learn.
   const isAtlas = share(topics, (topic) => topic.points.length === 0) > 0.7;
+  const isOfLecture = createSubjectTest(topics);
   const fronts = new Set<string>();
 
-  return (card, { isRow }) => {
+  return (card, { kind, label = card.front }) => {
     const { front, back, picture } = card;
     const isRepeat = fronts.has(fingerprint(front));
     fronts.add(fingerprint(front));
-    if (WORKED.test(front) || CODE_IN_TITLE.test(front)) return false;
+    if (WORKED.test(front) || (kind !== 'row' && POINTING.test(front)) || CODE_IN_TITLE.test(front))
+      return false;
     // "Tides (2)" is a fair question only where its answer has more to say about tides.
     if (isRepeat && (picture || wordCount(back) < 20 || !opensOnSubject(card))) return false;
     // A cell may well be a figure, a question or a single word.
-    if (isRow) return shareOfWords(back, NOTATION) <= 0.12;
+    if (kind === 'row') return shareOfWords(back, NOTATION) <= 0.12;
     if (picture && !isAtlas && !DIAGRAM.test(front) && !explainsPicture(card)) return false;
     const lines = linesOf(back);
-    return !isTalk(lines) && !isWorking(lines);
+    if (isTalk(lines, opensOnSubject(card)) || isWorking(lines) || isRagged(card)) return false;
+    if (kind === 'listedTerm' || back === '') return true;
+    // A few words to a line, on several levels, are an outline.
+    const isBare = wordCount(lines.join(' ')) < lines.length * 3;
+    if (isBare && !opensOnSubject(card) && (picture || !isFlatList(back))) return false;
+    // Either the back speaks of the front, or the front is a plain name over plain statements.
+    return speaksOf(back, label) || (isName(label) && isOfLecture(label));
   };
 }
