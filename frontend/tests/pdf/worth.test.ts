@@ -139,3 +139,19 @@ test('a back loses the echo of its title, a break made by hand and a closing que
     ['Surges', '• Low pressure lifts the sea\n• Onshore wind piles water against the coast'],
   ]);
 });
+
+test('the back of a contrast says which side it is on', async () => {
+  const page = tabled('Harbours', [
+    ['Natural', 'Artificial'],
+    ['Sheltered by the land', 'Sheltered by stone walls'],
+    ['Deep without any work', 'Dredged every few years'],
+    ['Found where they lie', 'Built where trade wants'],
+  ]);
+  page.spans = page.spans.map((one) =>
+    /^(Natural|Artificial)$/.test(one.text) ? { ...one, bold: true, font: 'bold' } : one,
+  );
+  expect(await sidesOf(ORDINARY, page)).toContainEqual([
+    'Harbours: Deep without any work',
+    'Artificial: Dredged every few years',
+  ]);
+});

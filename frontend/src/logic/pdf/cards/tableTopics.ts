@@ -81,10 +81,10 @@ export function createTableReader(onSlides: boolean): (table: Table, context?: s
         return [];
       const lines = others.flatMap((cell, index) => {
         const name = header?.cells[index + 1];
-        // Alone, one word beside another reads as its meaning, though it may be its opposite.
-        const isTerse = isNumeric(cell) || (onSlides && wordCount(cell) <= 2);
+        // Unnamed, a cell reads as the meaning of the one beside it, though on a slide it is often its opposite.
+        const couldMislead = isNumeric(cell) || onSlides;
         const needsName =
-          name && (others.length > 1 || isTerse) && !(index === 0 && COLUMN_HEADER.test(name));
+          name && (others.length > 1 || couldMislead) && !(index === 0 && COLUMN_HEADER.test(name));
         const text = cell.replace(/^[:：–—=-] /u, '');
         return text === '' || (text === front && others.length === 1)
           ? []
