@@ -19,10 +19,13 @@ const firstOf = (table: string, where: string, order: string): string => `
   (SELECT card_seq FROM ${table}
    WHERE deck_id = ?1 AND ${where} AND instr(?2, ',' || card_seq || ',') = 0 ORDER BY ${order} LIMIT 1)`;
 
-// Cards dated by a wrong clock count as due now, so they follow those due earlier, in deck order.
+// Cards dated by a wrong clock count as due now. Two ranges of the index, since an OR would scan the deck.
+const DUE_NOW = `(SELECT deck_id, card_seq FROM reviews WHERE due_at = ?3
+  UNION ALL SELECT deck_id, card_seq FROM reviews INDEXED BY reviews_by_due WHERE due_at > ?4)`;
+
 const WAITING_CARD = studyCardAt(`coalesce(
-  ${firstOf('reviews', 'due_at <= ?3', 'due_at, card_seq')},
-  ${firstOf('reviews INDEXED BY reviews_by_due', 'due_at > ?4', 'card_seq')},
+  ${firstOf('reviews', 'due_at < ?3', 'due_at, card_seq')},
+  ${firstOf(DUE_NOW, 'true', 'card_seq')},
   ${firstOf('unseen', 'true', 'card_seq')})`);
 
 const SOONEST_CARD = studyCardAt(firstOf('reviews', 'true', 'due_at, card_seq'));

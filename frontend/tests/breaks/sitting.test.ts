@@ -145,6 +145,12 @@ describe('the next card', () => {
     expect(await after(player, ...swipes(2))).toMatchObject({ card: 'A2', reviews: { A1: { dueIn: DAY } } });
   });
 
+  test('goes by deck order when one is due this instant and one is dated by a wrong clock', async () => {
+    const player = await withCowWaiting();
+    await player.play(['swipe'], ['rate', 'knew'], ['clock', -400 * DAY], ...swipes(2), ['display', false]);
+    expect(await after(player, ['wait', DAY], ['display', true], ['swipe'])).toMatchObject({ card: 'A1' });
+  });
+
   test('comes from the following deck when the one whose turn it was is deleted', async () => {
     const player = await withCowWaiting({ decks: { A: 5, B: 5, C: 5 } });
     expect(await after(player, ...swipes(3), ['deleteDeck', 'B'], ['swipe'])).toMatchObject({ card: 'C1' });

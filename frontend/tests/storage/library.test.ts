@@ -130,3 +130,15 @@ test('a revision corrects untouched cards, and keeps progress, edits and deletio
   ]);
   expect(await study.soonestCard(deck.id, [])).toMatchObject({ card: { id: a.id }, review: FIRST_REVIEW });
 });
+
+test('picking a card never scans a table', async () => {
+  const { library, study, database } = await open();
+  const deck = await library.addDeck(draft(3));
+  const all = jest.spyOn(database, 'all');
+  await Promise.all([study.waitingCard(deck.id, [], NOW), study.soonestCard(deck.id, [])]);
+  for (const [sql, params] of [...all.mock.calls]) {
+    const steps = (await database.all(`EXPLAIN QUERY PLAN ${sql}`, params)).map((step) => step.detail);
+    expect(steps.filter((step) => /^SCAN (reviews|cards|unseen)/.test(step))).toEqual([]);
+    expect(steps).toContainEqual(expect.stringContaining('reviews_by_due (deck_id=?'));
+  }
+});
