@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { createObservable } from '../logic/common/observable';
 import { useObservable } from './useObservable';
 
-export const reducedMotion = createObservable(false);
+const reducedMotion = createObservable(false);
 void AccessibilityInfo.isReduceMotionEnabled().then(reducedMotion.set);
 AccessibilityInfo.addEventListener('reduceMotionChanged', reducedMotion.set);
 

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAi } from '../../data/ai';
+import { modelFile } from '../../data/ai/modelFile';
 import { readBundledDeckFile } from '../../data/bundledDecks';
 import { connectToLibrary, deleteLibraryFile } from '../../data/database/expoSqlite';
 import { pickFile } from '../../data/pickFile';
@@ -40,6 +41,7 @@ export function boot(device: Device): Observable<Startup> {
 }
 
 async function deleteDamagedData(): Promise<void> {
+  await modelFile.remove();
   await deleteLibraryFile();
   await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
 }
