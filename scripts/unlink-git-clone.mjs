@@ -4,7 +4,8 @@ import { existsSync, lstatSync, mkdirSync, realpathSync, unlinkSync } from 'node
 import { basename, join, resolve } from 'node:path';
 
 const root = resolve(import.meta.dirname, '..');
-const { npm_config_global_prefix: prefix = '', npm_package_name: name = '' } = process.env;
+const prefix = process.env.npm_config_global_prefix ?? '';
+const name = process.env.npm_package_name ?? '';
 const installed = join(prefix, process.platform === 'win32' ? '' : 'lib', 'node_modules', name);
 
 const isLinkedHere =
