@@ -1,9 +1,8 @@
+import type { Passage } from '../ai/passages';
 import { HOUSEKEEPING } from './cards/vocabulary';
 import type { LaidOutPage } from './layout/blocks';
 import type { Block } from './page';
 import { LOST_SIGN, wordCount } from './text';
-
-export type Passage = { page: number; text: string };
 
 const MIN_WORDS = 12;
 

@@ -1,6 +1,6 @@
 import type { DraftCard, DraftPicture } from '../library/model';
 import type { SkipReason } from './extract/readPage';
-import type { Passage } from './passages';
+import type { Passage } from '../ai/passages';
 
 export type SkippedPage = { page: number; reason: SkipReason };
 

@@ -1,10 +1,6 @@
 export const sum = <Item>(items: Item[], amount: (item: Item) => number): number =>
   items.reduce((total, item) => total + amount(item), 0);
 
-/** The part of the items that pass the test, from 0 to 1. */
-export const share = <Item>(items: Item[], test: (item: Item, index: number) => boolean): number =>
-  items.length === 0 ? 0 : items.filter(test).length / items.length;
-
 export const median = (values: number[]): number =>
   [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
 

@@ -1,6 +1,6 @@
 import type { Checkpoint } from '../../common/checkpoint';
 import { optionsIn } from '../choices';
-import { countOf, shareOf } from '../counting';
+import { countOf, shareOf } from '../../common/counting';
 import { namesColumns } from '../headings';
 import { keepOrSkip, type Imported } from '../imported';
 import { eachPaced } from '../pacing';

@@ -1,4 +1,4 @@
-import { bestOf, countOf, tally } from '../counting';
+import { bestOf, countOf, tally } from '../../common/counting';
 import type { Line } from './lines';
 import { contentOf } from './pairs';
 import {

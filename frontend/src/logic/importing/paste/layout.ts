@@ -1,6 +1,6 @@
 import { unwatched } from '../../common/checkpoint';
 import { clozeNumbers } from '../anki/cloze';
-import { countOf, shareOf } from '../counting';
+import { countOf, shareOf } from '../../common/counting';
 import { groupLines, looksLikeCards, setHeadingIn } from './alternating';
 import { guessSeparator, looseSeparator, type SeparatorFit } from './guessSeparator';
 import { readLines, type Line } from './lines';

@@ -1,7 +1,7 @@
 import type { Checkpoint } from '../../common/checkpoint';
 import type { DraftCard } from '../../library/model';
 import { optionsIn, resolveLetters, withOptions, type Option } from '../choices';
-import { countOf, shareOf } from '../counting';
+import { countOf, shareOf } from '../../common/counting';
 import { namesColumns, roleOf } from '../headings';
 import { keepOrSkip, refuseTooManyRows, type Imported } from '../imported';
 import { eachPaced } from '../pacing';

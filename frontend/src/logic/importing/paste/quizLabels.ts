@@ -1,5 +1,5 @@
 import { optionsIn } from '../choices';
-import { shareOf, tally } from '../counting';
+import { shareOf, tally } from '../../common/counting';
 import { roleOf } from '../headings';
 import type { Line } from './lines';
 

@@ -1,6 +1,6 @@
 import type { Checkpoint } from '../../common/checkpoint';
 import { clozeNumbers } from '../anki/cloze';
-import { countOf, shareOf } from '../counting';
+import { countOf, shareOf } from '../../common/counting';
 import { namesColumns } from '../headings';
 import type { Imported } from '../imported';
 import { stage } from '../pacing';

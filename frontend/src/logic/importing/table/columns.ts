@@ -1,4 +1,4 @@
-import { countOf, shareOf } from '../counting';
+import { countOf, shareOf } from '../../common/counting';
 import { roleOf, type Role } from '../headings';
 import { SAMPLE_ROWS, type Table } from './table';
 

@@ -1,5 +1,5 @@
 import { unwatched } from '../../common/checkpoint';
-import { bestOf, shareOf, tally } from '../counting';
+import { bestOf, shareOf, tally } from '../../common/counting';
 import { namesColumns } from '../headings';
 import { dialectOf, readRows } from './rows';
 

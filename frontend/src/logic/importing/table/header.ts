@@ -1,4 +1,4 @@
-import { countOf } from '../counting';
+import { countOf } from '../../common/counting';
 import { columnRoleOf, namesColumns } from '../headings';
 
 const MAX_TITLE_ROWS = 10;

@@ -1,5 +1,5 @@
 import type { Checkpoint } from '../../common/checkpoint';
-import { countOf, shareOf } from '../counting';
+import { countOf, shareOf } from '../../common/counting';
 import { namesColumns } from '../headings';
 import { eachPaced, stage } from '../pacing';
 import { sampleOf } from '../text';

@@ -1,7 +1,7 @@
+import { shareOf } from '../../common/counting';
 import type { Layout } from '../layout/blocks';
 import { MAX_CARDS } from '../limits';
 import { flatMapPausing, type Pause } from '../pausing';
-import { share } from '../statistics';
 import { fingerprint } from '../text';
 import { cardsOf } from './backs';
 import { proseTopics } from './proseTopics';
@@ -28,7 +28,7 @@ function distinct(cards: PdfCard[]): PdfCard[] {
 }
 
 export async function makeCards({ pages, body }: Layout, pause: Pause): Promise<MadeCards> {
-  const isPresentation = share(pages, (page) => page.isSlide) > 0.5;
+  const isPresentation = shareOf(pages, (page) => page.isSlide) > 0.5;
   const topics = await (isPresentation
     ? slideTopics(pages, pause)
     : proseTopics(

@@ -1,8 +1,9 @@
+import { shareOf } from '../../common/counting';
 import { boundsOf, touches } from '../geometry';
 import { type LaidOutPage, regionOf } from '../layout/blocks';
 import { isAllBold } from '../layout/paragraphs';
 import { type Block, type Illustration, type Paragraph, type Region, SCANNED, type Table } from '../page';
-import { prevailing, share } from '../statistics';
+import { prevailing } from '../statistics';
 import {
   endsSentence,
   endsWithColon,
@@ -155,7 +156,7 @@ export function isStepTowards(slide: Slide, next: Slide | undefined): boolean {
   if (slide.title !== next?.title) return false;
   const later = fingerprint(next.paragraphs.map((one) => one.text).join(''));
   const words = slide.paragraphs.flatMap((one) => one.text.split(' '));
-  const isKept = words.length === 0 || share(words, (word) => later.includes(fingerprint(word))) >= 0.85;
+  const isKept = words.length === 0 || shareOf(words, (word) => later.includes(fingerprint(word))) >= 0.85;
   return isKept && !(slide.others.some((block) => block.type === 'table') && next.others.length === 0);
 }
 

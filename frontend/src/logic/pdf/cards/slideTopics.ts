@@ -1,10 +1,11 @@
+import { shareOf } from '../../common/counting';
 import { areaOf } from '../geometry';
 import type { LaidOutPage } from '../layout/blocks';
 import { isAllBold } from '../layout/paragraphs';
 import { MAX_BACK_LENGTH } from '../limits';
 import type { Paragraph } from '../page';
 import { flatMapPausing, type Pause } from '../pausing';
-import { share, sum } from '../statistics';
+import { sum } from '../statistics';
 import { endsSentence, fingerprint, isQuestion, wordCount } from '../text';
 import {
   isClasswork,
@@ -135,7 +136,7 @@ export async function slideTopics(pages: LaidOutPage[], pause: Pause): Promise<T
     (position <= 3 && /^overview$|^(?:lecture|chapter|week|unit) \d/i.test(title)) ||
     (position <= 4 &&
       paragraphs.length >= 3 &&
-      share(paragraphs, (one) => titles.has(fingerprint(bareHeading(one.text)))) > 0.5);
+      shareOf(paragraphs, (one) => titles.has(fingerprint(bareHeading(one.text)))) > 0.5);
   let subject: string | undefined;
 
   function topicsOf(slide: Slide, index: number): Topic[] {

@@ -1,4 +1,4 @@
-import { share } from '../statistics';
+import { shareOf } from '../../common/counting';
 import { isQuestion, wordCount } from '../text';
 import type { Topic } from './topic';
 import { CLAUSE_WORD } from './vocabulary';
@@ -17,7 +17,7 @@ const stemsOf = (text: string): string[] => (text.match(WORD) ?? []).map(stemOf)
 function shareAmong(stems: Set<string>, title: string): number {
   const words = title.match(WORD) ?? [];
   const weighty = words.filter((word) => !SMALL_WORD.test(word));
-  return share(weighty.length > 0 ? weighty : words, (word) => stems.has(stemOf(word)));
+  return shareOf(weighty.length > 0 ? weighty : words, (word) => stems.has(stemOf(word)));
 }
 
 export const speaksOf = (text: string, title: string): boolean =>
@@ -35,5 +35,5 @@ export function createSubjectTest(topics: Topic[]): (title: string) => boolean {
   const said = new Set(topics.flatMap((topic) => topic.points.flatMap((point) => stemsOf(point.text))));
   const isSaid = (title: string): boolean => shareAmong(said, title) > 0.5;
   const titles = topics.filter((topic) => !topic.kind).map((topic) => topic.front);
-  return titles.length >= FEWEST_TITLES && share(titles, isSaid) > 0.6 ? isSaid : (): boolean => true;
+  return titles.length >= FEWEST_TITLES && shareOf(titles, isSaid) > 0.6 ? isSaid : (): boolean => true;
 }

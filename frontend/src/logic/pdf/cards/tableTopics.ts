@@ -1,5 +1,5 @@
+import { shareOf } from '../../common/counting';
 import type { Table, TableRow } from '../page';
-import { share } from '../statistics';
 import { fingerprint, letterCount, wordCount } from '../text';
 import { canBeFront } from './terms';
 import { qualified, type Topic, topicOf } from './topic';
@@ -12,17 +12,18 @@ function headerOf([first, ...rest]: TableRow[], onSlide: boolean): TableRow | nu
   if (!first || rest.length === 0 || first.cells.slice(1).every((cell) => /^\d{0,3}$/.test(cell)))
     return null;
   const namesNumbers = first.cells.some(
-    (cell, column) => letterCount(cell) > 1 && share(rest, (row) => isNumeric(row.cells[column] ?? '')) > 0.8,
+    (cell, column) =>
+      letterCount(cell) > 1 && shareOf(rest, (row) => isNumeric(row.cells[column] ?? '')) > 0.8,
   );
-  const standsOut = share(rest, (row) => row.style === first.style) < 0.3;
-  const isNamed = share(first.cells, (cell) => COLUMN_HEADER.test(cell)) >= 0.5;
+  const standsOut = shareOf(rest, (row) => row.style === first.style) < 0.3;
+  const isNamed = shareOf(first.cells, (cell) => COLUMN_HEADER.test(cell)) >= 0.5;
   const isExpected = onSlide && first.cells.length > 2;
   return standsOut || isExpected || isNamed || namesNumbers || first.cells[0] === '' ? first : null;
 }
 
 /** A first column that only counts the rows. */
 const isCounter = (rows: TableRow[]): boolean =>
-  rows[0]!.cells.length > 2 && share(rows, (row) => /^\d{1,3}\.?$/.test(row.cells[0]!)) > 0.6;
+  rows[0]!.cells.length > 2 && shareOf(rows, (row) => /^\d{1,3}\.?$/.test(row.cells[0]!)) > 0.6;
 
 /** Two lists printed side by side repeat their header. */
 function unfolded(rows: TableRow[]): TableRow[] {
@@ -42,8 +43,8 @@ function readsAcross(rows: TableRow[], header: TableRow | null): boolean {
   const isMerged = header?.cells.some((cell) => wordCount(cell) > 8);
   return (
     !isMerged &&
-    share(cells, (cell) => cell === '') < 0.2 &&
-    share(rows, (row) => row.cells.some(breaksOff)) < 0.2
+    shareOf(cells, (cell) => cell === '') < 0.2 &&
+    shareOf(rows, (row) => row.cells.some(breaksOff)) < 0.2
   );
 }
 
@@ -66,7 +67,10 @@ export function createTableReader(onSlides: boolean): (table: Table, context?: s
     const values = entries.flatMap((row) => row.cells.slice(1));
     // A grid of measurements is for looking up, and a list of page numbers is a table of contents.
     const isBare = (cell: string): boolean => isNumeric(cell) || cell.length <= 1;
-    if (share(values, isBare) > 0.6 && (header ? header.cells.length > 3 : share(values, isNumeric) > 0.3))
+    if (
+      shareOf(values, isBare) > 0.6 &&
+      (header ? header.cells.length > 3 : shareOf(values, isNumeric) > 0.3)
+    )
       return [];
 
     return entries.flatMap(({ cells: [first = '', ...others], picture }) => {

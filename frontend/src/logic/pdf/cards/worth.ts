@@ -1,4 +1,4 @@
-import { share } from '../statistics';
+import { shareOf } from '../../common/counting';
 import {
   endsSentence,
   endsWithColon,
@@ -56,8 +56,8 @@ function isTalk(lines: string[], isOnSubject: boolean): boolean {
     LOGISTICS.test(text) ||
     WALKTHROUGH.test(text) ||
     LOOSE_START.test(text) ||
-    share(sentences, (sentence) => SPEAKERS.test(sentence)) > (isExposition ? 0.6 : 0.3) ||
-    share(sentences, addressesRoom) >= 0.25
+    shareOf(sentences, (sentence) => SPEAKERS.test(sentence)) > (isExposition ? 0.6 : 0.3) ||
+    shareOf(sentences, addressesRoom) >= 0.25
   );
 }
 
@@ -66,7 +66,7 @@ function isWorking(lines: string[]): boolean {
   const text = lines.join(' ');
   return (
     FLATTENED.test(text) ||
-    share(lines, (line) => looksLikeCode(line) || /\);|; ?\/\/|\w=\w+;/.test(line)) >= 0.15 ||
+    shareOf(lines, (line) => looksLikeCode(line) || /\);|; ?\/\/|\w=\w+;/.test(line)) >= 0.15 ||
     shareOfWords(text, NOTATION) + shareOfWords(text, AMOUNT) / 2 > 0.12
   );
 }
@@ -102,7 +102,7 @@ function explainsPicture(card: PdfCard): boolean {
  */
 export function createWorthTest(topics: Topic[]): (card: PdfCard, topic: Topic) => boolean {
   // Where most slides are a name and a picture, those are what there is to learn.
-  const isAtlas = share(topics, (topic) => topic.points.length === 0) > 0.7;
+  const isAtlas = shareOf(topics, (topic) => topic.points.length === 0) > 0.7;
   const isOfLecture = createSubjectTest(topics);
   const fronts = new Set<string>();
 

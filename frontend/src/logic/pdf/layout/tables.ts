@@ -1,6 +1,7 @@
+import { shareOf } from '../../common/counting';
 import { type Box, boundsOf, middleOf, widthOf } from '../geometry';
 import type { Line } from '../page';
-import { median, share } from '../statistics';
+import { median } from '../statistics';
 import { endsSentence, isQuestion, wordCount } from '../text';
 import { type Band, linesOf } from './bands';
 import { firstWordWidth, isAllBold } from './paragraphs';
@@ -31,14 +32,14 @@ function blockStarts(sides: Line[][]): Line[][] {
 
 function shareLevelWith(lines: Line[], others: Line[]): number {
   const levels = new Set(others.map((line) => Math.round(line.baseline)));
-  return share(lines, (line) => [-1, 0, 1].some((step) => levels.has(Math.round(line.baseline) + step)));
+  return shareOf(lines, (line) => [-1, 0, 1].some((step) => levels.has(Math.round(line.baseline) + step)));
 }
 
 /** Whether the two sides of a gutter are read across, as rows, and not one after the other. */
 export function looksLikeTable(before: Line[], after: Line[], rules: Box[], x: number): boolean {
   if (before.length < 2 || after.length < 2) return false;
   const both = (test: (line: Line) => boolean, least: number): boolean =>
-    share(before, test) >= least && share(after, test) >= least;
+    shareOf(before, test) >= least && shareOf(after, test) >= least;
   if (both((line) => line.marker !== null, 0.3) || both((line) => OWN_SEPARATOR.test(line.text), 0.4))
     return false;
 
@@ -51,16 +52,16 @@ export function looksLikeTable(before: Line[], after: Line[], rules: Box[], x: n
   );
   if (ruled.size >= 2 && ruled.size >= before.length / 8) return true;
 
-  if (share(before, (line) => wordCount(line.text) >= 5 || widthOf(line) > line.size * 13) >= 0.5) {
+  if (shareOf(before, (line) => wordCount(line.text) >= 5 || widthOf(line) > line.size * 13) >= 0.5) {
     // Long first cells ask or name something. Running text ends in full stops.
-    const wraps = share(before, (line) => /^[\p{Lu}¿]/u.test(line.text) || isQuestion(line.text)) < 0.85;
+    const wraps = shareOf(before, (line) => /^[\p{Lu}¿]/u.test(line.text) || isQuestion(line.text)) < 0.85;
     const [starts = [], otherStarts = []] = wraps ? blockStarts([before, after]) : [before, after];
     const statements = before.filter((line) => endsSentence(line.text) && !isQuestion(line.text));
     const areCells =
       starts.length >= Math.max(3, before.length / 4) && statements.length < starts.length * 0.3;
     return areCells && shareLevelWith(starts, otherStarts) >= 0.75;
   }
-  const isList = share(before, (line) => line.marker === '•') >= 0.4;
+  const isList = shareOf(before, (line) => line.marker === '•') >= 0.4;
   if (isList) return shareLevelWith(before, after) >= 0.8;
   return Math.max(shareLevelWith(before, after), shareLevelWith(after, before)) >= 0.6;
 }
