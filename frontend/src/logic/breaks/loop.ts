@@ -31,7 +31,7 @@ export function startBreakLoop(parts: LoopParts): BreakLoop {
   let state = restore(parts.savedProgress, settings.get(), decks.get(), clock.uptime());
   let saved = parts.savedProgress;
   let presented: BreakState | null = null;
-  let isTicking = false;
+
   let isStopped = false;
   const progress = createObservable(progressOf(state));
   const queue: BreakEvent[] = [];
@@ -53,8 +53,7 @@ export function startBreakLoop(parts: LoopParts): BreakLoop {
     state = result.state;
     result.effects.forEach(carryOut);
     keepProgress();
-    const needsTicks = isCounting(state) || isCowVisible(state);
-    if (needsTicks !== isTicking) watcher.setTicking((isTicking = needsTicks));
+    watcher.setTicking(isCounting(state) || isCowVisible(state));
 
     if (event.type === 'overlayLost') {
       if ('error' in event && !(event.error instanceof PermissionRevoked)) {
