@@ -44,11 +44,8 @@ async function spanishPdf(): Promise<Buffer> {
 async function openPdf(phone: Phone): Promise<void> {
   await phone.tab('Decks');
   await phone.press('From PDF');
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.press('Choose a PDF');
-  await (
-    await chooser
-  ).setFiles({ name: 'Plantas.pdf', mimeType: 'application/pdf', buffer: await spanishPdf() });
+  await phone.chooseFile('Plantas.pdf', await spanishPdf());
+
   await expect(phone.text('1 card from 1 page')).toBeVisible();
 }
 

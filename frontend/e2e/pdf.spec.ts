@@ -5,11 +5,7 @@ import { expect, test } from './support/test';
 
 const DATABASE_WORKERS = 1;
 
-async function choose(phone: Phone, buffer: Buffer, name = 'Notes.pdf') {
-  const chooser = phone.page.waitForEvent('filechooser');
-  await phone.press(/^Choose (a|another) PDF$/);
-  await (await chooser).setFiles({ name, mimeType: 'application/pdf', buffer });
-}
+const choose = (phone: Phone, pdf: Buffer, name = 'Notes.pdf') => phone.chooseFile(name, pdf);
 
 test.beforeEach(async ({ phone }) => {
   await phone.setUp();
